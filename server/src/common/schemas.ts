@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+export const idSchema = z.uuid().toLowerCase();
+
+/** Trimmed user text. PostgreSQL rejects NUL, and JSONB rejects unpaired surrogates. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine(text => !/[\0\p{Surrogate}]/u.test(text), 'Text must be valid Unicode without NUL.');
+}
+
+/** A decimal query parameter. `z.coerce.number()` alone would read an empty string as 0. */
+export function createQueryNumberSchema(schema: z.ZodNumber): z.ZodType<number> {
+  return z.preprocess(
+    value => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
+    schema,
+  );
+}
