@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { createQueryNumberSchema, createTextSchema } from '../common/schemas.js';
+
+export const positionQuerySchema = z.object({
+  lat: createQueryNumberSchema(z.number().min(-90).max(90)),
+  lng: createQueryNumberSchema(z.number().min(-180).max(180)),
+});
+
+export const searchQuerySchema = positionQuerySchema
+  .partial()
+  .extend({ query: createTextSchema(1, 200) })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    path: ['lat'],
+    message: 'lat and lng must be given together.',
+  });
+
+const placeSchema = z
+  .object({ label: z.string(), lat: z.number(), lng: z.number(), countryCode: z.string() })
+  .meta({ id: 'Place' });
+
+export const placeListSchema = z.object({ places: z.array(placeSchema) }).meta({ id: 'PlaceList' });
+
+export type Place = z.infer<typeof placeSchema>;
