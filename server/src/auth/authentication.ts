@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Request } from 'express';
 import type { DataSource, EntityManager } from 'typeorm';
-import { ApiError } from '../common/api-error.js';
+import { ApiError, createFleetNotFoundError } from '../common/api-error.js';
 import { Session } from './session.entity.js';
 
 export const SESSION_IDLE_DAYS = 180;
@@ -23,6 +23,13 @@ export async function createSession(manager: EntityManager, userId: string): Pro
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   await manager.insert(Session, { tokenHash: hashToken(token), userId });
   return token;
+}
+
+export async function deleteSession(
+  manager: EntityManager,
+  { tokenHash }: CurrentSession,
+): Promise<void> {
+  await manager.delete(Session, { tokenHash });
 }
 
 export async function authenticateRequest(
@@ -56,6 +63,6 @@ export async function authenticateRequest(
 /** Throws 404 unless the session's user is a member of `fleetId`. */
 export function assertFleetMember(session: CurrentSession, fleetId: string): void {
   if (session.fleetId !== fleetId) {
-    throw new ApiError('fleet_not_found', `Fleet ${fleetId} was not found.`);
+    throw createFleetNotFoundError(fleetId);
   }
 }

@@ -47,16 +47,22 @@ export const errorSchema = z
   .meta({ id: 'ApiError' });
 
 type ErrorBody = z.infer<typeof errorSchema>;
-type ErrorDetails = Pick<ErrorBody, 'fieldErrors' | 'retryAt'>;
+/** `cause` is logged and never sent. */
+type ErrorDetails = Pick<ErrorBody, 'fieldErrors' | 'retryAt'> & ErrorOptions;
 
 /** An error that is sent to the client. Its `code` determines the HTTP status. */
 export class ApiError extends Error {
   readonly status: number;
   readonly body: ErrorBody;
 
-  constructor(code: ErrorCode, message: string, details: ErrorDetails = {}) {
-    super(message);
+  constructor(code: ErrorCode, message: string, { cause, ...details }: ErrorDetails = {}) {
+    super(message, { cause });
     this.status = STATUS_BY_ERROR_CODE[code];
     this.body = { code, message, ...details };
   }
+}
+
+/** The same error covers a missing fleet and another user's, so ids cannot be probed. */
+export function createFleetNotFoundError(fleetId: string): ApiError {
+  return new ApiError('fleet_not_found', `Fleet ${fleetId} was not found.`);
 }

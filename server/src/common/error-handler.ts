@@ -1,25 +1,45 @@
 import type { NextFunction, Request, Response } from 'express';
 import { z } from 'zod';
 import { ApiError } from './api-error.js';
+import { isTransientError } from './transient-error.js';
 
-/** The shape of errors that Express and its body parser raise for a malformed request. */
-const clientErrorSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
+const PAYLOAD_TOO_LARGE_STATUS = 413;
+
+/** The body parser's errors. `expose` separates them from an upstream service's 4xx response. */
+const requestErrorSchema = z.object({
+  expose: z.literal(true),
+  status: z.int(),
+  message: z.string(),
+});
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
-  const clientError = clientErrorSchema.safeParse(error);
-  if (!clientError.success) {
-    return new ApiError('internal_error', 'The server failed to handle the request.');
+  if (error instanceof URIError) {
+    return new ApiError('validation_failed', 'The path has invalid percent-encoding.');
   }
-  const { status, message } = clientError.data;
-  return new ApiError(status === 413 ? 'payload_too_large' : 'validation_failed', message);
+  const requestError = requestErrorSchema.safeParse(error).data;
+  if (requestError) {
+    const isTooLarge = requestError.status === PAYLOAD_TOO_LARGE_STATUS;
+    return new ApiError(
+      isTooLarge ? 'payload_too_large' : 'validation_failed',
+      requestError.message,
+    );
+  }
+  if (isTransientError(error)) {
+    return new ApiError('service_unavailable', 'The database or file storage is unavailable.', {
+      cause: error,
+    });
+  }
+  return new ApiError('internal_error', 'The server failed to handle the request.', {
+    cause: error,
+  });
 }
 
 export function handleError(
   error: unknown,
-  request: Request,
+  _request: Request,
   response: Response,
   next: NextFunction,
 ): void {
@@ -28,8 +48,9 @@ export function handleError(
     return;
   }
   const apiError = toApiError(error);
-  if (apiError !== error && apiError.status >= 500) {
-    request.log.error({ err: error }, 'Request handler threw');
+  if (apiError.status >= 500) {
+    // The request logger writes `err` with its causes when the response ends.
+    response.err = apiError;
   }
   response.status(apiError.status).json(apiError.body);
 }

@@ -17,6 +17,7 @@ export function createRequestLogger(logger: Logger): HttpLogger {
   return pinoHttp({
     logger,
     wrapSerializers: false,
+    customLogLevel: (_request, response) => (response.err ? 'error' : 'info'),
     serializers: {
       req: (request: IncomingMessage) => ({
         method: request.method,

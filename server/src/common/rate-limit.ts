@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Request } from 'express';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { DataSource } from 'typeorm';
 import { ApiError } from './api-error.js';
@@ -35,4 +36,10 @@ export async function consumeRateLimit(
       retryAt: new Date(Date.now() + rejection.msBeforeNext).toISOString(),
     });
   }
+}
+
+/** A ship's whole crew shares one address, so limits by IP must be far above limits by user. */
+export function getClientAddress(request: Request): string {
+  // Express has no address for a socket that is already closed.
+  return request.ip ?? 'disconnected';
 }

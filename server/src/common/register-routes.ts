@@ -19,7 +19,8 @@ export function registerRoutes(app: Express, routes: Route[], dependencies: Depe
       if (route.binary) {
         return;
       }
-      response.status(getSuccessStatus(route));
+      // iOS would otherwise keep tokens and fleet data in its HTTP cache after sign-out.
+      response.status(getSuccessStatus(route)).setHeader('Cache-Control', 'no-store');
       if (route.response) {
         response.json(result);
       } else {

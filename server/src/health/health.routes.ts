@@ -9,12 +9,11 @@ export const healthRoutes: Route[] = [
     operationId: 'getHealth',
     summary: 'Report whether the server can query its database',
     response: z.object({ status: z.literal('ok') }),
-    handle: async ({ dependencies, request }) => {
+    handle: async ({ dependencies }) => {
       try {
         await dependencies.dataSource.query('SELECT 1');
-      } catch (error) {
-        request.log.error({ err: error }, 'Database health query failed');
-        throw new ApiError('service_unavailable', 'The database is unreachable.');
+      } catch (cause) {
+        throw new ApiError('service_unavailable', 'The database is unreachable.', { cause });
       }
       return { status: 'ok' as const };
     },

@@ -174,17 +174,26 @@ export class CreateSchema1799500000000 implements MigrationInterface {
                 "id" uuid NOT NULL,
                 "find_id" uuid NOT NULL,
                 "kind" text NOT NULL,
-                "storage_key" text,
+                "storage_key" uuid,
                 "width" integer NOT NULL,
                 "height" integer NOT NULL,
                 "duration_sec" integer,
                 "order" integer NOT NULL,
                 "upload_state" text NOT NULL DEFAULT 'local',
+                "upload_byte_size" integer NOT NULL DEFAULT '0',
+                "upload_offset" integer NOT NULL DEFAULT '0',
+                "fragment_keys" text array NOT NULL DEFAULT '{}',
+                "upload_updated_at" TIMESTAMP WITH TIME ZONE,
+                CONSTRAINT "UQ_5ed97418d171b4bfe3b035c8676" UNIQUE ("storage_key"),
                 CONSTRAINT "PK_c23c721eba990b8d9c28c48592c" PRIMARY KEY ("id")
             )
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_d501bf8f3931722e5b5b2e1a8b" ON "media_items" ("find_id")
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_7ef2b87beb9fbd59fd0160e207" ON "media_items" ("upload_updated_at")
+            WHERE upload_state = 'uploading'
         `);
     await queryRunner.query(`
             CREATE TABLE "reports" (
@@ -193,6 +202,7 @@ export class CreateSchema1799500000000 implements MigrationInterface {
                 "topic" text NOT NULL,
                 "subject_id" uuid,
                 "message" text NOT NULL,
+                "mailed_at" TIMESTAMP WITH TIME ZONE,
                 "created_at" TIMESTAMP WITH TIME ZONE NOT NULL DEFAULT now(),
                 CONSTRAINT "PK_d9013193989303580053c0b5ef6" PRIMARY KEY ("id")
             )
@@ -385,6 +395,9 @@ export class CreateSchema1799500000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "reports"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_7ef2b87beb9fbd59fd0160e207"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_d501bf8f3931722e5b5b2e1a8b"

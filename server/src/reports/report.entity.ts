@@ -8,6 +8,8 @@ import {
 } from 'typeorm';
 import { User } from '../users/user.entity.js';
 
+export const REPORT_TOPICS = ['content', 'ai_output', 'problem'] as const;
+
 @Entity('reports')
 export class Report {
   @PrimaryGeneratedColumn('uuid')
@@ -19,7 +21,7 @@ export class Report {
   userId: string;
 
   @Column('text')
-  topic: 'content' | 'ai_output' | 'problem';
+  topic: (typeof REPORT_TOPICS)[number];
 
   /** The id of the reported find or substitute result. */
   @Column('uuid', { nullable: true })
@@ -27,6 +29,10 @@ export class Report {
 
   @Column('text')
   message: string;
+
+  /** Null until the SMTP server has accepted the message to `SUPPORT_EMAIL`. */
+  @Column('timestamptz', { nullable: true })
+  mailedAt: Date | null;
 
   @CreateDateColumn({ type: 'timestamptz' })
   createdAt: Date;
