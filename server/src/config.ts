@@ -30,7 +30,9 @@ export function parseSettings<Settings>(
   environment: Environment,
 ): Settings {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(variables);
+  const result = schema.safeParse(variables, {
+    error: issue => (issue.input === undefined ? 'Required, but not set' : undefined),
+  });
   if (!result.success) {
     throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   }

@@ -18,6 +18,14 @@ export interface Dependencies {
   aiClient: AiClient | null;
 }
 
+export async function connectDatabase(databaseUrl: string): Promise<DataSource> {
+  try {
+    return await createDataSource(databaseUrl).initialize();
+  } catch (cause) {
+    throw new Error('Cannot connect to the database that DATABASE_URL names.', { cause });
+  }
+}
+
 /** Builds the real clients from `config` and connects to the database. */
 export async function createDependencies(
   config: Config,
@@ -26,7 +34,7 @@ export async function createDependencies(
   return {
     config,
     logger,
-    dataSource: await createDataSource(config.DATABASE_URL).initialize(),
+    dataSource: await connectDatabase(config.DATABASE_URL),
     mailer: createMailer(config),
     storage: createMediaStorage(config),
     identityProviders: createIdentityProviders(config),

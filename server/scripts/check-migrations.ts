@@ -1,0 +1,3 @@
+import { runMigrationGenerator } from './typeorm-cli.js';
+
+process.exitCode = await runMigrationGenerator(['MissingMigration', '--check', '--pretty']);
