@@ -1,6 +1,6 @@
 import { CreateDateColumn, Entity, PrimaryColumn } from 'typeorm';
 
-/** A stored file whose row is gone. It stays queued until storage confirms the deletion. */
+/** A storage prefix whose files are unused. It stays queued until storage has deleted them. */
 @Entity('file_deletions')
 export class FileDeletion {
   @PrimaryColumn('text')

@@ -14,8 +14,8 @@ export class MediaItem {
   @Column('text')
   kind: 'photo' | 'video';
 
-  /** Null until the upload is complete. */
-  @Column('text', { nullable: true })
+  /** The upload's id and the storage prefix of its files. Null while the state is `local`. */
+  @Column('uuid', { nullable: true, unique: true })
   storageKey: string | null;
 
   @Column('integer')
@@ -32,4 +32,20 @@ export class MediaItem {
 
   @Column('text', { default: 'local' })
   uploadState: 'local' | 'uploading' | 'uploaded';
+
+  @Column('integer', { default: 0 })
+  uploadByteSize: number;
+
+  /** The number of bytes received, which is the total size of the fragments. */
+  @Column('integer', { default: 0 })
+  uploadOffset: number;
+
+  /** The storage keys of the received byte ranges, in file order. */
+  @Column('text', { array: true, default: '{}' })
+  fragmentKeys: string[];
+
+  /** When the upload was created or last received bytes. */
+  @Index({ where: "upload_state = 'uploading'" })
+  @Column('timestamptz', { nullable: true })
+  uploadUpdatedAt: Date | null;
 }
