@@ -1,7 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import express, { type RequestHandler } from 'express';
 import {
   type CryptoKey,
@@ -164,6 +163,8 @@ export async function startIdentityStandIn(): Promise<IdentityStandIn> {
     },
     issueCredential,
     revokedSubjects,
-    close: promisify(httpServer.close.bind(httpServer)),
+    close: async () => {
+      await once(httpServer.close(), 'close');
+    },
   };
 }

@@ -28,7 +28,7 @@ export const identitySettings = z
     APPLE_BASE_URL: z.url().default('https://appleid.apple.com'),
     GOOGLE_CLIENT_IDS: z
       .string()
-      .transform(list => list.trim().split(/[\s,]+/))
+      .transform(list => list.split(/[\s,]+/).filter(Boolean))
       .optional(),
     GOOGLE_KEYS_URL: z.url().default('https://www.googleapis.com/oauth2/v3/certs'),
   })
