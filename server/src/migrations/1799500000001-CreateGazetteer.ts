@@ -15,6 +15,7 @@ export class CreateGazetteer1799500000001 implements MigrationInterface {
         name text NOT NULL,
         country_code text NOT NULL,
         region_code text NOT NULL,
+        subregion_code text NOT NULL,
         population integer NOT NULL,
         lat double precision NOT NULL,
         lng double precision NOT NULL,

@@ -1,6 +1,6 @@
 import type { DataSource, EntityManager } from 'typeorm';
 import { replaceAliases } from './alias-loader.js';
-import { getCountryName } from './areas.js';
+import { listEnglishCountryNames } from './areas.js';
 import { type DatasetTown, readTownBatches } from './geonames-dataset.js';
 import { FUZZY_NAME_PREDICATE, type NameKind } from './place-name.js';
 import { toSearchName } from './search-name.js';
@@ -14,7 +14,9 @@ function listNames(town: DatasetTown): Map<string, NameKind> {
   const kindByName = new Map<string, NameKind>();
   town.alternateNames.forEach(name => kindByName.set(toSearchName(name), alternateKind));
   if (town.featureCode === 'PPLC') {
-    kindByName.set(toSearchName(getCountryName(town.countryCode)), 'country');
+    listEnglishCountryNames(town.countryCode).forEach(name =>
+      kindByName.set(toSearchName(name), 'country'),
+    );
   }
   return kindByName
     .set(toSearchName(town.asciiName), 'primary')
@@ -28,6 +30,7 @@ function serializeBatch(towns: DatasetTown[]): string[] {
     name: town.name,
     country_code: town.countryCode,
     region_code: town.regionCode,
+    subregion_code: town.subregionCode,
     population: town.population,
     lat: town.lat,
     lng: town.lng,
@@ -39,19 +42,30 @@ function serializeBatch(towns: DatasetTown[]): string[] {
   return [JSON.stringify(placeRows), JSON.stringify(nameRows)];
 }
 
+async function* serializeBatches(): AsyncGenerator<string[]> {
+  for await (const towns of readTownBatches(BATCH_SIZE)) {
+    yield serializeBatch(towns);
+  }
+}
+
 const INSERT_BATCH_SQL = `
   WITH inserted AS (INSERT INTO places SELECT * FROM json_populate_recordset(NULL::places, $1))
   INSERT INTO place_names SELECT * FROM json_populate_recordset(NULL::place_names, $2)`;
 
 async function insertTowns(manager: EntityManager): Promise<void> {
-  for await (const towns of readTownBatches(BATCH_SIZE)) {
-    await manager.query(INSERT_BATCH_SQL, serializeBatch(towns));
+  const batches = serializeBatches();
+  let batch = await batches.next();
+  while (!batch.done) {
+    // The next batch is parsed while PostgreSQL inserts this one.
+    [batch] = await Promise.all([batches.next(), manager.query(INSERT_BATCH_SQL, batch.value)]);
   }
   await manager.query(`
+    SET LOCAL maintenance_work_mem = '256MB';
     CREATE INDEX places_position_index ON places (lat, lng);
     CREATE INDEX place_names_prefix_index ON place_names (search_name);
     CREATE INDEX place_names_trigram_index ON place_names USING gin (search_name gin_trgm_ops)
       WITH (fastupdate = off) WHERE ${FUZZY_NAME_PREDICATE};
+    CREATE INDEX place_names_alias_index ON place_names (place_id) WHERE kind = 'alias';
     ANALYZE places, place_names`);
 }
 

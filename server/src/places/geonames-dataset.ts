@@ -20,6 +20,7 @@ const COLUMN_INDEXES = {
   featureCode: 7,
   countryCode: 8,
   admin1Code: 10,
+  admin2Code: 11,
   population: 14,
 };
 
@@ -32,6 +33,7 @@ function parseLine(line: string): DatasetTown {
   const fields = line.split('\t');
   const getField = (column: keyof typeof COLUMN_INDEXES): string =>
     fields[COLUMN_INDEXES[column]] ?? '';
+  const regionCode = `${getField('countryCode')}.${getField('admin1Code')}`;
   return {
     id: Number(getField('id')),
     name: getField('name'),
@@ -43,7 +45,8 @@ function parseLine(line: string): DatasetTown {
     lng: Number(getField('lng')),
     featureCode: getField('featureCode'),
     countryCode: getField('countryCode'),
-    regionCode: `${getField('countryCode')}.${getField('admin1Code')}`,
+    regionCode,
+    subregionCode: `${regionCode}.${getField('admin2Code')}`,
     population: Number(getField('population')),
   };
 }

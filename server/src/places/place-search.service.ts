@@ -1,19 +1,31 @@
 import type { EntityManager } from 'typeorm';
-import { getDistanceKm, type Position } from './distance.js';
+import type { Position } from './distance.js';
+import { rankMatches } from './match-ranking.js';
+import { findNameMatches } from './name-matches.js';
 import type { Place } from './places.schemas.js';
-import { toPlace, type Town, TOWN_COLUMNS } from './town.js';
+import { listPhrases } from './query-phrases.js';
+import { toPlace, type Town } from './town.js';
 
+const MAX_RESULT_COUNT = 8;
+
+function isNamesake(town: Town, other: Town): boolean {
+  return town.id !== other.id && town.name === other.name && town.countryCode === other.countryCode;
+}
+
+/** Returns the towns that `query` names, best first. Towns near `origin` rank higher. */
 export async function searchPlaces(
   manager: EntityManager,
   query: string,
   origin?: Position,
 ): Promise<Place[]> {
-  const towns = await manager.query<Town[]>(
-    `SELECT ${TOWN_COLUMNS} FROM places WHERE lower(name) = lower($1) ORDER BY population DESC`,
-    [query],
+  const ranking = rankMatches(await findNameMatches(manager, listPhrases(query)), origin);
+  const bestMatches = ranking
+    .filter((match, index) => ranking.findIndex(other => other.id === match.id) === index)
+    .slice(0, MAX_RESULT_COUNT);
+  return bestMatches.map(match =>
+    toPlace(match, {
+      alias: match.alias,
+      isAmbiguous: bestMatches.some(other => isNamesake(match, other)),
+    }),
   );
-  if (origin) {
-    towns.sort((first, second) => getDistanceKm(origin, first) - getDistanceKm(origin, second));
-  }
-  return towns.map(town => toPlace(town));
 }

@@ -10,13 +10,15 @@ export interface Town extends Position {
   countryCode: string;
   /** The GeoNames first-level division, such as `US.FL`. */
   regionCode: string;
+  /** The GeoNames second-level division, such as `IT.14.SS`. */
+  subregionCode: string;
   population: number;
   /** The GeoNames feature code, such as `PPLC` for a capital. */
   featureCode: string;
 }
 
 export const TOWN_COLUMNS = `id, name, country_code AS "countryCode", region_code AS "regionCode",
-  population, lat, lng, feature_code AS "featureCode"`;
+  subregion_code AS "subregionCode", population, lat, lng, feature_code AS "featureCode"`;
 
 /** The dataset's cut-off. It lists many small administrative seats with a population of 0. */
 const MIN_POPULATION = 500;

@@ -1,0 +1,131 @@
+import { isAddressWord } from './address-words.js';
+import { isAreaName } from './areas.js';
+import { getDistanceKm, type Position } from './distance.js';
+import {
+  getMatchContext,
+  listTownAreaNames,
+  type MatchContext,
+  NEARBY_DISTANCE_KM,
+} from './match-context.js';
+import type { MatchType, NameMatch } from './name-matches.js';
+import type { NameKind } from './place-name.js';
+import type { Phrase } from './query-phrases.js';
+import { getEffectivePopulation } from './town.js';
+
+// Scores add to log10 of the population, so one point is worth a town ten times the size.
+const SCORE_BY_MATCH_TYPE: Record<MatchType, number> = { exact: 0, prefix: -2.5, typo: -3.5 };
+const SCORE_BY_NAME_KIND: Record<NameKind, number> = {
+  country: 1,
+  primary: 0,
+  alias: -0.1,
+  major_alternate: -0.5,
+  alternate: -1,
+};
+const APPROXIMATE_SECONDARY_NAME_SCORE = -1;
+const PORT_SCORE = 2;
+const QUALIFIED_SCORE = 3;
+const OTHER_WORDS_SCORE = -1;
+const UNKNOWN_WORDS_SCORE = -3;
+const MAX_PROXIMITY_SCORE = 4;
+/** The distance from the user at which the proximity score halves. */
+const PROXIMITY_HALVING_KM = 300;
+/** Matches further than this below the best are noise. */
+const MAX_SCORE_GAP = 3.5;
+
+const MIN_TOWN_POPULATION = 10_000;
+const MIN_CITY_POPULATION = 100_000;
+
+interface ScoredMatch {
+  match: NameMatch;
+  score: number;
+}
+
+/** The looser the match, the better known a town must be for it to be the one meant. */
+function getMinPopulation({ matchType, phrase }: NameMatch, context: MatchContext): number {
+  if (!context.hasOtherWords) {
+    return matchType === 'typo' ? MIN_TOWN_POPULATION : 0;
+  }
+  if (matchType !== 'exact') {
+    return MIN_CITY_POPULATION;
+  }
+  if (context.hasUnknownWords && phrase.fillsSegment) {
+    return 0;
+  }
+  const isAddress = [...phrase.wordsBefore, ...phrase.wordsAfter].some(isAddressWord);
+  return isAddress ? MIN_TOWN_POPULATION : MIN_CITY_POPULATION;
+}
+
+/** In "Antibs, France" the last word is the country. In "Chez Paul, Monaco" it is the town too. */
+function isMerelyArea(match: NameMatch): boolean {
+  const { text } = match.phrase;
+  const isTownOfArea =
+    ['primary', 'major_alternate'].includes(match.kind) &&
+    (match.isPort || match.population >= MIN_CITY_POPULATION) &&
+    listTownAreaNames(match).some(name => ` ${name} `.includes(` ${text} `));
+  return isAreaName(text) && !isTownOfArea;
+}
+
+function isConvincing(match: NameMatch, context: MatchContext, distanceKm: number): boolean {
+  if (context.hasUnknownWords && (match.matchType === 'prefix' || isMerelyArea(match))) {
+    return false;
+  }
+  if (match.kind === 'country' && match.phrase.wordsBefore.length > 0) {
+    return false;
+  }
+  const isCorroborated = match.isPort || context.isQualified || distanceKm <= NEARBY_DISTANCE_KM;
+  return isCorroborated || match.population >= getMinPopulation(match, context);
+}
+
+function getScore(match: NameMatch, context: MatchContext, distanceKm: number): number {
+  const isApproximateSecondaryName = match.matchType !== 'exact' && match.kind !== 'primary';
+  return (
+    Math.log10(getEffectivePopulation(match)) +
+    SCORE_BY_MATCH_TYPE[match.matchType] +
+    SCORE_BY_NAME_KIND[match.kind] +
+    (isApproximateSecondaryName ? APPROXIMATE_SECONDARY_NAME_SCORE : 0) +
+    (match.isPort ? PORT_SCORE : 0) +
+    (context.isQualified ? QUALIFIED_SCORE : 0) +
+    (context.hasOtherWords ? OTHER_WORDS_SCORE : 0) +
+    (context.hasUnknownWords ? UNKNOWN_WORDS_SCORE : 0) +
+    MAX_PROXIMITY_SCORE / (1 + distanceKm / PROXIMITY_HALVING_KM)
+  );
+}
+
+function isInsidePhrase(inner: Phrase, outer: Phrase): boolean {
+  return (
+    inner !== outer &&
+    inner.wordsBefore.length >= outer.wordsBefore.length &&
+    inner.wordsAfter.length >= outer.wordsAfter.length
+  );
+}
+
+/** Drops "London" where "East London" matched. */
+function dropPartialNames(scoredMatches: ScoredMatch[]): ScoredMatch[] {
+  const exactPhrases = [
+    ...new Set(
+      scoredMatches
+        .filter(({ match }) => match.matchType === 'exact')
+        .map(({ match }) => match.phrase),
+    ),
+  ];
+  return scoredMatches.filter(
+    ({ match }) => !exactPhrases.some(phrase => isInsidePhrase(match.phrase, phrase)),
+  );
+}
+
+/** Returns the convincing matches, best first. `origin` is the user's position. */
+export function rankMatches(matches: NameMatch[], origin?: Position): NameMatch[] {
+  const exactMatches = matches.filter(match => match.matchType === 'exact');
+  const scoredMatches = matches.flatMap(match => {
+    const context = getMatchContext(match, exactMatches);
+    const distanceKm = origin ? getDistanceKm(origin, match) : Infinity;
+    return context && isConvincing(match, context, distanceKm)
+      ? [{ match, score: getScore(match, context, distanceKm) }]
+      : [];
+  });
+  const ranking = dropPartialNames(scoredMatches).sort(
+    (first, second) => second.score - first.score,
+  );
+  const minScore = (ranking[0]?.score ?? 0) - MAX_SCORE_GAP;
+  return ranking.filter(({ score }) => score >= minScore).map(({ match }) => match);
+}
