@@ -1,0 +1,13 @@
+/// <reference types="nativewind/types" />
+
+declare module '*.css';
+
+declare module '*.jpg' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}
+
+declare module '*.png' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}
