@@ -1,0 +1,68 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ThemePreference, User } from '../../services/apiTypes';
+
+export interface Account {
+  token: string;
+  user: User;
+}
+
+interface SessionState {
+  /** False until the stored session has been read at start. */
+  isRestored: boolean;
+  account: Account | null;
+  /** Outlives the account, so that Sign-in keeps the last theme. */
+  theme: ThemePreference;
+  /** True after the server has refused the token, until the next sign-in. */
+  hasExpired: boolean;
+}
+
+const initialState: SessionState = {
+  isRestored: false,
+  account: null,
+  theme: 'system',
+  hasExpired: false,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionStarted: (state, { payload }: PayloadAction<Account>) => {
+      state.isRestored = true;
+      state.account = payload;
+      state.hasExpired = false;
+    },
+    /** The root reducer also resets every slice that holds the account's data. */
+    sessionEnded: (state, { payload }: PayloadAction<{ hasExpired: boolean }>) => {
+      state.isRestored = true;
+      state.account = null;
+      state.hasExpired = payload.hasExpired;
+    },
+    userReceived: (state, { payload }: PayloadAction<User>) => {
+      if (state.account?.user.id === payload.id) {
+        state.account.user = payload;
+      }
+    },
+    themeChanged: (state, { payload }: PayloadAction<ThemePreference>) => {
+      state.theme = payload;
+    },
+  },
+  selectors: {
+    selectIsRestored: state => state.isRestored,
+    selectToken: state => state.account?.token ?? null,
+    selectUser: state => state.account?.user ?? null,
+    selectUserId: state => state.account?.user.id ?? null,
+    selectThemePreference: state => state.theme,
+    selectHasSessionExpired: state => state.hasExpired,
+  },
+});
+
+export const { sessionStarted, sessionEnded, userReceived, themeChanged } = sessionSlice.actions;
+export const {
+  selectIsRestored,
+  selectToken,
+  selectUser,
+  selectUserId,
+  selectThemePreference,
+  selectHasSessionExpired,
+} = sessionSlice.selectors;
