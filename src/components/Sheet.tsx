@@ -1,0 +1,123 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { SHORT_SPRING } from '../theme/motion';
+import { SheetHeader } from './SheetHeader';
+
+const MIN_TOP_GAP = 16;
+const MIN_BOTTOM_PADDING = 20;
+const FILL_SNAP_POINTS = ['100%'];
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet, and not when `isOpen` turns false. */
+  onClose: () => void;
+  title: string;
+  /** Fills the screen and leaves padding and scrolling to `children`, for a long list. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return (
+    <View className="rounded-t-sheet border-t border-floating-border bg-background" style={style} />
+  );
+}
+
+function Handle(): ReactElement {
+  return <View className="mb-1 mt-2.5 h-1 w-10 self-center rounded-pill bg-border" />;
+}
+
+/** `children` render outside the screen's navigation context, so pass callbacks down to them. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  const topInset = insets.top + MIN_TOP_GAP;
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  useHardwareBack(isOpen, onClose);
+
+  const handleDismiss = (): void => {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  };
+
+  const dialog = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={
+        isFullHeight
+          ? [styles.fill, { paddingBottom: keyboardHeight }]
+          : { paddingBottom: Math.max(insets.bottom, keyboardHeight + MIN_BOTTOM_PADDING) }
+      }
+    >
+      <SheetHeader title={title} onClose={onClose} />
+      <View className={isFullHeight ? 'flex-1' : 'gap-3 px-5'}>{children}</View>
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={topInset}
+      animationConfigs={SHORT_SPRING}
+      enableDynamicSizing={!isFullHeight}
+      maxDynamicContentSize={windowHeight - topInset}
+      snapPoints={isFullHeight ? FILL_SNAP_POINTS : undefined}
+      enableContentPanningGesture={!isFullHeight}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
+      {isFullHeight ? (
+        dialog
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{dialog}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

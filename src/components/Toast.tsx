@@ -1,0 +1,96 @@
+import type { LucideIcon } from 'lucide-react-native';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FADE_DURATION_MS } from '../theme/motion';
+import { shadows } from '../theme/shadows';
+import { Icon } from './Icon';
+import { TextButton } from './TextButton';
+import { Typography } from './Typography';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+/** Clears the tab bar and a screen's pinned button. */
+const BOTTOM_CLEARANCE = 96;
+
+interface ToastContent {
+  message: string;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+}
+
+type ShowToast = (toast: ToastContent) => void;
+
+const ToastContext = createContext<ShowToast>(() => {
+  throw new Error('ToastProvider is missing above this component.');
+});
+
+export function useToast(): ShowToast {
+  return useContext(ToastContext);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<ToastContent | null>(null);
+  const insets = useSafeAreaInsets();
+
+  const showToast = useCallback((content: ToastContent) => {
+    setToast({ ...content });
+    AccessibilityInfo.announceForAccessibility(content.message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext.Provider value={showToast}>
+      {children}
+      {toast && (
+        <Animated.View
+          key={toast.message}
+          entering={FadeInDown.duration(FADE_DURATION_MS)}
+          style={[styles.position, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+        >
+          <View
+            role="alert"
+            className="min-h-[50px] flex-row items-center gap-3 rounded-2xl bg-text px-4 py-2"
+            style={shadows.floating}
+          >
+            {toast.icon && <Icon icon={toast.icon} color="background" />}
+            <Typography variant="label" color="background" className="flex-1">
+              {toast.message}
+            </Typography>
+            {toast.action && (
+              <TextButton
+                label={toast.action.label}
+                color="primaryInverse"
+                onPress={() => {
+                  setToast(null);
+                  toast.action?.onPress();
+                }}
+              />
+            )}
+          </View>
+        </Animated.View>
+      )}
+    </ToastContext.Provider>
+  );
+}
+
+const styles = StyleSheet.create({ position: { position: 'absolute', left: 20, right: 20 } });

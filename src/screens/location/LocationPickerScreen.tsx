@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { Typography } from '../../components/Typography';
+
+export function LocationPickerScreen(): ReactElement {
+  return (
+    <Screen>
+      <Typography role="heading" variant="display">
+        LocationPicker
+      </Typography>
+    </Screen>
+  );
+}
