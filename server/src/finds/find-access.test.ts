@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createOwner, createUser } from '../../test-utils/accounts.js';
+import { buildFind, getFind, postVisit } from '../../test-utils/finds.js';
+import { useTestServer } from '../../test-utils/test-server.js';
+import { createPublishedMedia, createUpload } from '../../test-utils/uploads.js';
+
+const server = useTestServer();
+const time = '2026-03-11T08:00:00Z';
+
+let author;
+let find;
+let ids;
+
+beforeAll(async () => {
+  const fleet = await createPublishedMedia(server);
+  author = fleet.author;
+  find = (await postVisit(server, author, fleet.find)).body;
+  const uploadUrl = await createUpload(server, author, fleet.item, 1);
+  ids = {
+    fleetId: find.fleetId,
+    findId: find.id,
+    mediaId: fleet.item.id,
+    visitId: find.visits[0].id,
+    uploadId: uploadUrl.split('/').at(-1),
+  };
+});
+
+describe.each([
+  ['get', '/fleets/{fleetId}/changes'],
+  ['get', '/fleets/{fleetId}/finds?west=0&south=0&east=90&north=90'],
+  ['get', '/finds/{findId}'],
+  ['patch', '/finds/{findId}', { ingredient: 'Limes' }],
+  ['delete', '/finds/{findId}'],
+  ['put', '/finds/{findId}/explored', { lastOpenedAt: time }],
+  ['post', '/finds/{findId}/visits', { id: randomUUID(), visitedAt: time }],
+  ['patch', '/visits/{visitId}', { note: 'Closed' }],
+  ['delete', '/visits/{visitId}'],
+  ['post', '/media/{mediaId}/upload', { byteSize: 1 }],
+  ['post', '/media/{mediaId}/complete'],
+  ['get', '/media/{mediaId}/thumbnail'],
+  ['head', '/uploads/{uploadId}'],
+  ['patch', '/uploads/{uploadId}'],
+])('%s %s', (method, pathTemplate, body) => {
+  const sendRequest = (user, getId = name => ids[name]) => {
+    const path = pathTemplate.replace(/\{(\w+)\}/, (_match, name) => getId(name));
+    return server.request(user)[method](path).send(body);
+  };
+
+  it('is 401 without a token', async () => {
+    expect((await sendRequest(undefined)).status).toBe(401);
+  });
+
+  it.each([
+    ['another fleet', createOwner],
+    ['a user without a fleet', createUser],
+  ])('is 404 for %s and changes nothing', async (_title, createOutsider) => {
+    const response = await sendRequest(await createOutsider(server));
+
+    expect(response.status).toBe(404);
+    expect(await getFind(server, author, find)).toEqual(find);
+  });
+
+  it('is 404 for an unknown id', async () => {
+    expect((await sendRequest(author, () => randomUUID())).status).toBe(404);
+  });
+
+  it('is 400 for a malformed id', async () => {
+    expect((await sendRequest(author, () => 'lemons')).status).toBe(400);
+  });
+});
+
+it.each([
+  ['post', '/finds', buildFind({ fleetId: randomUUID() })],
+  ['get', '/logbook?entryType=finds'],
+  ['get', '/explored-entries'],
+])('%s %s is 401 without a token', async (method, path, ...[body]) => {
+  expect((await server.request()[method](path).send(body)).status).toBe(401);
+});
