@@ -9,6 +9,11 @@ export function formatLocalTimestamp(date: Date): string {
   return formatISO(date);
 }
 
+/** Formats `date` as YYYY-MM-DD in the phone's time zone. */
+export function formatLocalDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
+}
+
 /** Returns the calendar date of `timestamp` in the UTC offset that it carries. */
 export function getCalendarDate(timestamp: string): string {
   return timestamp.slice(0, 'YYYY-MM-DD'.length);
@@ -22,7 +27,12 @@ export function countDaysSince(isoDate: string): number {
 /** Formats "3 Feb", with the year when it is not the current one. */
 export function formatShortDate(isoDate: string): string {
   const date = parseISO(isoDate);
-  return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+  return isThisYear(date) ? format(date, 'd MMM') : formatFullDate(isoDate);
+}
+
+/** Formats "3 Feb 2027". */
+export function formatFullDate(isoDate: string): string {
+  return format(parseISO(isoDate), 'd MMM yyyy');
 }
 
 /** Formats "Today", "Yesterday" or a short date. */
