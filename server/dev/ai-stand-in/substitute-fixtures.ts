@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { toSearchName } from '../../src/places/search-name.js';
+import type { SubstituteResultResponse } from '../../src/substitutes/substitutes.schemas.js';
 import fixtures from './substitute-fixtures.json' with { type: 'json' };
+
+type Suggestion = SubstituteResultResponse['suggestions'][number];
 
 const MIN_SUGGESTION_COUNT = 3;
 const MAX_SUGGESTION_COUNT = 4;
@@ -40,7 +43,7 @@ function findCandidates(ingredient: string): (typeof fixtures)[number]['suggesti
   return fixture?.suggestions ?? [];
 }
 
-function createSampleSuggestion(index: number): object {
+function createSampleSuggestion(index: number): Suggestion {
   return {
     name: `Sample substitute ${index + 1}`,
     reasoning: 'Sample text from the development stand-in, which has no further fixture to offer.',
@@ -49,12 +52,12 @@ function createSampleSuggestion(index: number): object {
 }
 
 /** Returns the fixture's suggestions that pass the exclusions, padded with marked sample text. */
-export function findSubstituteFixture(input: unknown): object {
+export function findSubstituteFixture(input: unknown): { suggestions: Suggestion[] } {
   const { ingredient, avoid } = inputSchema.parse(input);
   const excludedWords = avoid
     .flatMap(toSingularWords)
     .flatMap(word => [word, ...(TAGS_BY_EXCLUSION.get(word) ?? [])]);
-  const suggestions: object[] = findCandidates(ingredient)
+  const suggestions = findCandidates(ingredient)
     .filter(({ name, tags }) =>
       [...toSingularWords(name), ...tags].every(word => !excludedWords.includes(word)),
     )

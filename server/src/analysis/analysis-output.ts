@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { createTextSchema } from '../common/schemas.js';
-import { categorySchema, priceUnitSchema } from '../finds/finds.schemas.js';
-import { MAX_ALTERNATIVE_COUNT } from './analysis.schemas.js';
+import { ApiError } from '../common/api-error.js';
+import { categorySchema, createFindSchema, priceUnitSchema } from '../finds/finds.schemas.js';
+import { assertValidPrice } from '../finds/price.js';
+import { MAX_ALTERNATIVE_COUNT, type PhotoAnalysis } from './analysis.schemas.js';
 
-const nameSchema = createTextSchema(1, 80);
+type Price = Pick<PhotoAnalysis, 'priceAmount' | 'priceCurrency' | 'priceUnit'>;
+
+const NO_PRICE: Price = { priceAmount: null, priceCurrency: null, priceUnit: null };
+const findFields = createFindSchema.shape;
 
 export const analysisFormatSchema = z.object({
   ingredient: z.string().nullable(),
@@ -16,18 +20,54 @@ export const analysisFormatSchema = z.object({
   supplierName: z.string().nullable(),
 });
 
+/** Turns a missing, empty or invalid value of an optional find field into null. */
+function createOptionalSchema<Value extends string>(
+  fieldSchema: z.ZodType<Value | null | undefined>,
+): z.ZodType<Value | null> {
+  return fieldSchema.transform(value => value || null).catch(null);
+}
+
+/** An amount is no use without its currency, so the price is kept or dropped as a whole. */
+function selectPrice({ priceAmount, priceCurrency, priceUnit }: Price): Price {
+  try {
+    assertValidPrice({ priceAmount, priceCurrency });
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return NO_PRICE;
+    }
+    throw error;
+  }
+  return priceAmount === null ? NO_PRICE : { priceAmount, priceCurrency, priceUnit };
+}
+
+function selectAlternatives(ingredient: string, alternatives: (string | null)[]): string[] {
+  return [...new Set(alternatives)]
+    .filter(name => name !== null)
+    .filter(name => name.toLowerCase() !== ingredient.toLowerCase())
+    .slice(0, MAX_ALTERNATIVE_COUNT);
+}
+
+/** Built from the find's own field schemas, so that every suggestion can be saved as it is. */
+const identificationSchema = z
+  .object({
+    ingredient: findFields.ingredient,
+    category: findFields.category,
+    notes: findFields.notesQuality.pipe(z.string()),
+    alternatives: z.array(createOptionalSchema(findFields.ingredient)).catch([]),
+    priceAmount: createOptionalSchema(findFields.priceAmount),
+    priceCurrency: createOptionalSchema(findFields.priceCurrency),
+    priceUnit: createOptionalSchema(findFields.priceUnit),
+    supplierName: createOptionalSchema(findFields.supplierName),
+  })
+  .transform(output => ({
+    ...output,
+    ...selectPrice(output),
+    alternatives: selectAlternatives(output.ingredient, output.alternatives),
+  }));
+
 export const analysisOutputSchema = z.union([
+  identificationSchema,
   z.object({ ingredient: z.null() }),
-  z.object({
-    ingredient: nameSchema,
-    category: categorySchema,
-    notes: createTextSchema(1, 1000),
-    alternatives: z.array(nameSchema).max(MAX_ALTERNATIVE_COUNT).catch([]),
-    priceAmount: z.string().nullable().catch(null),
-    priceCurrency: z.string().nullable().catch(null),
-    priceUnit: priceUnitSchema.nullable().catch(null),
-    supplierName: nameSchema.nullable().catch(null),
-  }),
 ]);
 
 export type AnalysisOutput = z.infer<typeof analysisOutputSchema>;

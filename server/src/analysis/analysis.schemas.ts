@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../common/schemas.js';
-import { categorySchema, priceUnitSchema } from '../finds/finds.schemas.js';
+import { categorySchema, createFindSchema, priceUnitSchema } from '../finds/finds.schemas.js';
 
 export const MAX_ALTERNATIVE_COUNT = 2;
 /** The provider's limit on one encoded image. */
@@ -13,7 +12,7 @@ export const photoAnalysisRequestSchema = z
       .min(1)
       .max(MAX_IMAGE_BASE64_LENGTH)
       .meta({ description: 'A JPEG, PNG or WebP image with a long edge of 1280 px or less.' }),
-    placeLabel: createTextSchema(0, 200).nullish(),
+    placeLabel: createFindSchema.shape.placeLabel,
     month: z.int().min(1).max(12).nullish(),
   })
   .meta({ id: 'PhotoAnalysisRequest' });

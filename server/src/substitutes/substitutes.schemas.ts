@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from '../common/schemas.js';
+import { createFindSchema } from '../finds/finds.schemas.js';
 
 export const substitutesRequestSchema = z
   .object({
-    ingredient: createTextSchema(1, 80),
+    ingredient: createFindSchema.shape.ingredient,
     context: createTextSchema(0, 200).nullish().meta({ description: 'The dish.' }),
     excludedIngredients: z.array(createTextSchema(1, 200)).max(30).default([]),
   })

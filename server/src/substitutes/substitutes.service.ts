@@ -4,7 +4,7 @@ import { getQuotaStatus } from '../ai/daily-quota.js';
 import type { CurrentSession } from '../auth/authentication.js';
 import { ApiError } from '../common/api-error.js';
 import type { Dependencies } from '../dependencies.js';
-import { Find } from '../finds/find.entity.js';
+import { getFind } from '../finds/find-reads.service.js';
 import { SubstituteResult } from './substitute-result.entity.js';
 import { createSubstitutesPrompt } from './substitutes-prompt.js';
 import type {
@@ -73,22 +73,6 @@ export async function getSubstituteHistory(
   };
 }
 
-async function assertFindVisible(
-  manager: EntityManager,
-  { userId, fleetId }: CurrentSession,
-  id: string,
-): Promise<void> {
-  const isVisible =
-    fleetId !== null &&
-    (await manager.existsBy(Find, [
-      { id, fleetId, status: 'published' },
-      { id, fleetId, status: 'pending_upload', authorId: userId },
-    ]));
-  if (!isVisible) {
-    throw new ApiError('not_found', `Find ${id} was not found.`);
-  }
-}
-
 /** Saves the result as the user's private note on `findId`. Null detaches it. */
 export async function setResultFind(
   manager: EntityManager,
@@ -104,7 +88,8 @@ export async function setResultFind(
     throw new ApiError('not_found', `Substitute result ${resultId} was not found.`);
   }
   if (findId !== null) {
-    await assertFindVisible(manager, session, findId);
+    // This throws 404 unless the user can read the find.
+    await getFind(manager, session, findId);
   }
   await manager.update(SubstituteResult, { id: resultId }, { findId });
   return toResultResponse({ ...result, findId });
