@@ -1,4 +1,6 @@
+import { shallowEqual } from 'react-redux';
 import type { NewMediaItem, PriceUnit } from '../../services/apiTypes';
+import { formatAmountInput } from '../../utils/amountInput';
 import type { Category } from '../../utils/categories';
 import type { Coordinates } from '../../utils/geo';
 import type { FindContent } from '../sync/operations';
@@ -13,6 +15,7 @@ export interface DraftFields {
   notesAvailability: string;
   notesSourcing: string;
   priceAmount: string;
+  /** Null while the currency follows the location. */
   priceCurrency: string | null;
   priceUnit: PriceUnit | null;
 }
@@ -23,23 +26,85 @@ export interface DraftLocation extends Coordinates {
   accuracyMeters: number | null;
 }
 
+export type SuggestionKey = 'ingredient' | 'category' | 'notesQuality' | 'supplierName' | 'price';
+
+export interface Suggestion {
+  key: SuggestionKey;
+  values: Partial<DraftFields>;
+  /** The values that Undo restores. */
+  previousValues: Partial<DraftFields>;
+  /** `filled` went into empty fields. `offered` becomes `accepted` when the chef uses it. */
+  status: 'filled' | 'offered' | 'accepted';
+}
+
+export interface DraftAnalysis {
+  model: string;
+  /** The suggested ingredient name, followed by its alternatives. */
+  ingredientNames: string[];
+  suggestions: Suggestion[];
+}
+
+/** What "Log another here" copies from the find that was just logged. */
+export interface DraftPrefill {
+  supplierName: string;
+  priceCurrency: string | null;
+  location: DraftLocation | null;
+}
+
 export interface Draft {
   /** The id of the find that the draft creates or edits. */
   id: string;
   fields: DraftFields;
   location: DraftLocation | null;
+  /** The default currency at `location`, once it is known. */
+  localCurrency: string | null;
   /** The first item is the cover. */
   media: NewMediaItem[];
+  /** The items picked from the gallery, which may have been taken somewhere else. */
+  galleryMediaIds: string[];
+  analysis: DraftAnalysis | null;
+  /** True when the edited find already holds a suggestion. */
   aiAssisted: boolean;
+  prefill: DraftPrefill;
   /** The find's content when the edit began. Null for a new find. */
   original: FindContent | null;
   updatedAt: string;
 }
 
-/** Returns a draft that edits the find `findId`, whose current content is `content`. */
-export function createEditDraft(findId: string, content: FindContent): Draft {
+const EMPTY_PREFILL: DraftPrefill = { supplierName: '', priceCurrency: null, location: null };
+
+export function createNewDraft(findId: string, prefill = EMPTY_PREFILL): Draft {
   return {
     id: findId,
+    fields: {
+      ingredient: '',
+      category: null,
+      supplierName: prefill.supplierName,
+      notesQuality: '',
+      notesPrice: '',
+      notesAvailability: '',
+      notesSourcing: '',
+      priceAmount: '',
+      priceCurrency: prefill.priceCurrency,
+      priceUnit: null,
+    },
+    location: prefill.location,
+    localCurrency: null,
+    media: [],
+    galleryMediaIds: [],
+    analysis: null,
+    aiAssisted: false,
+    prefill,
+    original: null,
+    updatedAt: new Date().toISOString(),
+  };
+}
+
+/** Returns a draft that edits the find `findId`, whose current content is `content`. */
+export function createEditDraft(findId: string, content: FindContent): Draft {
+  const { priceAmount, priceCurrency, lat, lng, placeLabel } = content;
+  return {
+    ...createNewDraft(findId),
     fields: {
       ingredient: content.ingredient,
       category: content.category,
@@ -48,19 +113,38 @@ export function createEditDraft(findId: string, content: FindContent): Draft {
       notesPrice: content.notesPrice ?? '',
       notesAvailability: content.notesAvailability ?? '',
       notesSourcing: content.notesSourcing ?? '',
-      priceAmount: content.priceAmount ?? '',
-      priceCurrency: content.priceCurrency,
+      priceAmount: priceAmount === null ? '' : formatAmountInput(priceAmount, priceCurrency),
+      priceCurrency,
       priceUnit: content.priceUnit,
     },
-    location: {
-      lat: content.lat,
-      lng: content.lng,
-      placeLabel: content.placeLabel,
-      accuracyMeters: null,
-    },
+    location: { lat, lng, placeLabel, accuracyMeters: null },
     media: content.media,
     aiAssisted: content.aiAssisted,
     original: content,
-    updatedAt: new Date().toISOString(),
   };
+}
+
+export function getDraftCurrency({ fields, localCurrency }: Draft): string | null {
+  return fields.priceCurrency ?? localCurrency;
+}
+
+export function isGpsFix(location: DraftLocation | null): boolean {
+  return location !== null && location.accuracyMeters !== null;
+}
+
+export function isSamePosition(left: Coordinates | null, right: Coordinates | null): boolean {
+  return left?.lat === right?.lat && left?.lng === right?.lng;
+}
+
+/** Returns whether the chef has entered anything. A new find's GPS fix does not count. */
+export function hasDraftChanges(draft: Draft): boolean {
+  const { id, original, prefill, location } = draft;
+  const initial = original ? createEditDraft(id, original) : createNewDraft(id, prefill);
+  const getMediaIds = ({ media }: Draft): string[] => media.map(item => item.id);
+  const hasMoved = !isSamePosition(location, initial.location);
+  return (
+    !shallowEqual(draft.fields, initial.fields) ||
+    !shallowEqual(getMediaIds(draft), getMediaIds(initial)) ||
+    (hasMoved && (original !== null || !isGpsFix(location)))
+  );
 }

@@ -1,5 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Draft } from '../drafts/draft';
+import { type Draft, hasDraftChanges } from '../drafts/draft';
 
 interface DraftsState {
   byId: Record<string, Draft>;
@@ -27,8 +27,13 @@ export const draftsSlice = createSlice({
 export const { draftStored, draftRemoved } = draftsSlice.actions;
 export const { selectDraftsById, selectDraft } = draftsSlice.selectors;
 
-/** Newest first. */
-export const selectDrafts = createSelector([selectDraftsById], draftsById =>
+/** Leaves out each draft that an editor has opened but the chef has not changed. */
+export const selectChangedDraftsById = createSelector([selectDraftsById], draftsById =>
+  Object.fromEntries(Object.entries(draftsById).filter(([, draft]) => hasDraftChanges(draft))),
+);
+
+/** The drafts to list, newest first. */
+export const selectDrafts = createSelector([selectChangedDraftsById], draftsById =>
   Object.values(draftsById).sort(
     (left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt),
   ),

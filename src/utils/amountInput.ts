@@ -1,0 +1,75 @@
+import { getDecimalCount } from './currencies';
+
+/** `amount` is a decimal string, or null for an empty input. */
+export type ParsedAmount = { amount: string | null } | { error: string };
+
+const THOUSANDS_GROUP_LENGTH = 3;
+/** Keeps every amount exact as a double, which is what Intl formats. */
+const MAX_INTEGER_LENGTH = 12;
+/** Captures the integer part and the fraction of "12,50". */
+const UNGROUPED_PATTERN = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
+/** Captures the integer part, the thousands separator and the fraction of "1.234,56". */
+const GROUPED_PATTERN = /^([1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
+interface AmountDigits {
+  integer: string;
+  fraction: string;
+}
+
+function matchUngrouped(text: string): AmountDigits | null {
+  const match = UNGROUPED_PATTERN.exec(text);
+  return match && { integer: match[1] ?? '', fraction: match[2] ?? '' };
+}
+
+function matchGrouped(text: string): AmountDigits | null {
+  const match = GROUPED_PATTERN.exec(text);
+  return match && { integer: (match[1] ?? '').replace(/\D/g, ''), fraction: match[3] ?? '' };
+}
+
+function stripTrailingZeros(fraction: string): string {
+  return fraction.replace(/0+$/, '');
+}
+
+function describeDecimalLimit(currency: string | null, decimalCount: number): string {
+  return decimalCount === 0
+    ? `${currency} has no decimals. Enter a whole amount.`
+    : `Use no more than ${decimalCount} decimal places.`;
+}
+
+/**
+ * Reads an amount typed with either decimal mark and any thousands separator. The ambiguous
+ * "1,250" and "1.250" are fractions only in a `currency` with three decimals.
+ */
+export function parseAmount(input: string, currency: string | null): ParsedAmount {
+  const text = input.trim().replace(/\s+/g, ' ');
+  if (text === '') {
+    return { amount: null };
+  }
+  if (/^[-−]/.test(text)) {
+    return { error: 'The price must be 0 or more.' };
+  }
+  const decimalCount = getDecimalCount(currency);
+  const digits =
+    decimalCount >= THOUSANDS_GROUP_LENGTH
+      ? (matchUngrouped(text) ?? matchGrouped(text))
+      : (matchGrouped(text) ?? matchUngrouped(text));
+  if (!digits) {
+    return { error: 'Enter the amount as a number, such as 12.50.' };
+  }
+  const integer = digits.integer.replace(/^0+/, '') || '0';
+  const fraction = stripTrailingZeros(digits.fraction);
+  if (integer.length > MAX_INTEGER_LENGTH) {
+    return { error: 'That amount is too large.' };
+  }
+  if (fraction.length > decimalCount) {
+    return { error: describeDecimalLimit(currency, decimalCount) };
+  }
+  return { amount: fraction ? `${integer}.${fraction.padEnd(decimalCount, '0')}` : integer };
+}
+
+/** Formats the API's decimal string `amount` so that `parseAmount` reads the same value back. */
+export function formatAmountInput(amount: string, currency: string | null): string {
+  const [integer = '0', paddedFraction = ''] = amount.split('.');
+  const fraction = stripTrailingZeros(paddedFraction);
+  return fraction ? `${integer}.${fraction.padEnd(getDecimalCount(currency), '0')}` : integer;
+}
