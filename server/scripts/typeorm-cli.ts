@@ -1,7 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
-import { createTemporaryDatabase } from '../dev/databases.js';
-import { connectDatabase } from '../src/dependencies.js';
+import { createMigratedDatabase } from '../dev/migrated-database.js';
 
 const CLI_PATH = fileURLToPath(import.meta.resolve('typeorm/cli.js'));
 const DATA_SOURCE_PATH = fileURLToPath(new URL('typeorm-data-source.ts', import.meta.url));
@@ -11,18 +10,12 @@ const DATA_SOURCE_PATH = fileURLToPath(new URL('typeorm-data-source.ts', import.
  * migration applied, and returns its exit code.
  */
 export async function runMigrationGenerator(cliArguments: string[]): Promise<number> {
-  const database = await createTemporaryDatabase();
-  try {
-    const dataSource = await connectDatabase(database.url);
-    await dataSource.runMigrations();
-    await dataSource.destroy();
-    const { status } = spawnSync(
-      process.execPath,
-      ['--import=tsx', CLI_PATH, 'migration:generate', '-d', DATA_SOURCE_PATH, ...cliArguments],
-      { env: { ...process.env, DATABASE_URL: database.url }, stdio: 'inherit' },
-    );
-    return status ?? 1;
-  } finally {
-    await database.drop();
-  }
+  const database = await createMigratedDatabase();
+  const { status } = spawnSync(
+    process.execPath,
+    ['--import=tsx', CLI_PATH, 'migration:generate', '-d', DATA_SOURCE_PATH, ...cliArguments],
+    { env: { ...process.env, DATABASE_URL: database.url }, stdio: 'inherit' },
+  );
+  await database.drop();
+  return status ?? 1;
 }

@@ -1,6 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { createTemporaryDatabase } from '../dev/databases.js';
-import { createDataSource } from '../src/database/data-source.js';
+import { createMigratedDatabase } from '../dev/migrated-database.js';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -9,10 +8,7 @@ declare module 'vitest' {
 }
 
 export default async function createTestDatabase(project: TestProject) {
-  const database = await createTemporaryDatabase();
-  const dataSource = await createDataSource(database.url).initialize();
-  await dataSource.runMigrations();
-  await dataSource.destroy();
+  const database = await createMigratedDatabase();
   project.provide('databaseUrl', database.url);
   return database.drop;
 }

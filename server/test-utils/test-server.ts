@@ -8,12 +8,11 @@ import { middleware as createOpenApiValidator } from 'express-openapi-validator'
 import supertest from 'supertest';
 import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import { type MailInbox, startMailInbox } from '../dev/mail-inbox.js';
+import openApiDocument from '../openapi.json' with { type: 'json' };
 import { createApp } from '../src/app.js';
 import { createLogger } from '../src/common/logger.js';
-import { createOpenApiDocument } from '../src/common/openapi.js';
 import { parseConfig } from '../src/config.js';
 import { createDependencies, type Dependencies } from '../src/dependencies.js';
-import { routes } from '../src/routes.js';
 
 type Environment = Record<string, string | undefined>;
 
@@ -29,7 +28,7 @@ export interface TestServer {
 function createValidatedApp(dependencies: Dependencies, contractViolations: string[]) {
   return express().use(
     createOpenApiValidator({
-      apiSpec: JSON.parse(JSON.stringify(createOpenApiDocument(routes))),
+      apiSpec: structuredClone(openApiDocument),
       validateRequests: false,
       validateSecurity: false,
       ignoreUndocumented: true,
@@ -45,7 +44,7 @@ function createValidatedApp(dependencies: Dependencies, contractViolations: stri
 
 /**
  * Runs the app on loopback for the current test file or `describe` block, and fails a test
- * whose responses violate the OpenAPI document. Test files share one database, so each test
+ * whose responses violate the committed openapi.json. Test files share one database, so each test
  * creates its own users and fleets.
  */
 export function useTestServer(

@@ -12,6 +12,13 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine(text => !/[\0\p{Surrogate}]/u.test(text), 'Text must be valid Unicode without NUL.');
 }
 
+/** A name that is shown on one line: runs of white space become one space. */
+export function createNameSchema(minLength: number, maxLength: number): z.ZodString {
+  return createTextSchema(minLength, maxLength)
+    .overwrite(name => name.replaceAll(/\s+/g, ' '))
+    .refine(name => /[\p{L}\p{N}\p{P}\p{S}]/u.test(name), 'A name must have a visible character.');
+}
+
 /** A decimal query parameter. `z.coerce.number()` alone would read an empty string as 0. */
 export function createQueryNumberSchema(schema: z.ZodNumber): z.ZodType<number> {
   return z.preprocess(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../common/schemas.js';
+import { createNameSchema, createTextSchema, idSchema } from '../common/schemas.js';
 
-const fleetNameSchema = createTextSchema(2, 60);
+const fleetNameSchema = createNameSchema(2, 60);
 
 const fleetMemberSchema = z
   .object({

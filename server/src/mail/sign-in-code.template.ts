@@ -36,7 +36,7 @@ const renderHtml = Handlebars.compile<SignInCodeFields>(
           <h1 class="heading" style="margin:0 0 8px;color:#14232E;font:bold 22px/28px Fraunces,Georgia,serif">Your sign-in code</h1>
           <p class="secondary" style="margin:0 0 20px;color:#55636D;font-size:16px;line-height:23px">Enter it in the app to come aboard.</p>
           <p class="code" style="margin:0 0 20px;padding:18px 0 18px 8px;background:#E0EDEF;border-radius:14px;color:#0F4C5C;font-size:34px;font-weight:bold;line-height:40px;letter-spacing:8px;text-align:center">{{code}}</p>
-          <p class="secondary" style="margin:0;color:#55636D;font-size:16px;line-height:23px">It works once, for the next {{lifetimeMinutes}} minutes.</p>
+          <p class="secondary" style="margin:0;color:#55636D;font-size:16px;line-height:23px">It expires in {{lifetimeMinutes}}&nbsp;minutes.</p>
         </td>
       </tr>
       <tr>
@@ -51,7 +51,7 @@ const renderHtml = Handlebars.compile<SignInCodeFields>(
 const renderText = Handlebars.compile<SignInCodeFields>(
   `Your Quayside sign-in code is {{code}}
 
-Enter it in the app to come aboard. It works once, for the next {{lifetimeMinutes}} minutes.
+Enter it in the app to come aboard. It expires in {{lifetimeMinutes}} minutes.
 
 Didn't ask for a code? You can ignore this email. Nobody can sign in without it.
 `,

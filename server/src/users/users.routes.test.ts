@@ -36,8 +36,8 @@ describe('PATCH /me', () => {
       .send(changes);
   }
 
-  it('trims the display name and completes the profile', async () => {
-    const response = await updateNewUser({ displayName: "  Siobhán O'Neill " });
+  it('normalises spaces in the display name and completes the profile', async () => {
+    const response = await updateNewUser({ displayName: "  Siobhán \n O'Neill " });
 
     expect(response.body).toMatchObject({
       displayName: "Siobhán O'Neill",
@@ -65,6 +65,7 @@ describe('PATCH /me', () => {
   it.each([
     ['displayName', '   '],
     ['displayName', 'x'.repeat(41)],
+    ['displayName', '\u200b'],
     ['displayName', null],
     ['theme', 'sepia'],
   ])('rejects %s %j', async (fieldName, value) => {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../common/schemas.js';
+import { createNameSchema, idSchema } from '../common/schemas.js';
 import { THEMES } from './user.entity.js';
 
 export const DISPLAY_NAME_MAX_LENGTH = 40;
 
-export const displayNameSchema = createTextSchema(1, DISPLAY_NAME_MAX_LENGTH);
+export const displayNameSchema = createNameSchema(1, DISPLAY_NAME_MAX_LENGTH);
 
 const themeSchema = z.enum(THEMES);
 
