@@ -1,5 +1,6 @@
 import { type ApiFailure, toApiFailure } from './apiFailure';
 
+export const STORAGE_FAILURE_MESSAGE = "Couldn't save on this phone. Free up some space.";
 const GENERAL_MESSAGE = 'Something went wrong on our side. Try again in a moment.';
 
 const MESSAGES: Record<ApiFailure['code'], string> = {

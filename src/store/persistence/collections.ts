@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectChangedDraftsById } from '../slices/drafts';
 import { selectOperations } from '../slices/outbox';
 import type { RootState } from '../types';
 
@@ -27,7 +28,7 @@ const selectCursors = createSelector(
 
 export const COLLECTIONS = [
   { name: 'outbox', isFleetScoped: false, isCursor: false, select: selectOperationsBySequence },
-  { name: 'drafts', isFleetScoped: false, isCursor: false, select: state => state.drafts.byId },
+  { name: 'drafts', isFleetScoped: false, isCursor: false, select: selectChangedDraftsById },
   { name: 'media', isFleetScoped: false, isCursor: false, select: state => state.localMedia.byId },
   {
     name: 'substitutes',

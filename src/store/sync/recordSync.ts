@@ -37,11 +37,12 @@ export function startRecordSync(context: SyncContext): RecordSync {
       dispatch(reachabilityChanged(true));
       await pullFleet(context);
     }
-    do {
-      await sendOutbox();
-    } while (await pullChangePage(context));
+    await sendOutbox();
     if (isRefreshDue) {
       await pullExploredEntries(context);
+    }
+    while (await pullChangePage(context)) {
+      await sendOutbox();
     }
     completedRefreshCount = refreshCount;
   };

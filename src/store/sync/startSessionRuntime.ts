@@ -1,5 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { toApiFailure } from '../../services/apiFailure';
+import { STORAGE_FAILURE_MESSAGE } from '../../services/failureMessages';
 import { createAuthorizationHeader, createHttpClient } from '../../services/http';
 import { createStorageWriter } from '../persistence/createStorageWriter';
 import type { SessionRuntime } from '../services';
@@ -11,8 +12,6 @@ import { startMediaUploader } from './mediaUploader';
 import { startRecordSync } from './recordSync';
 import type { SyncContext } from './syncContext';
 import { startThumbnailCache } from './thumbnailCache';
-
-const STORAGE_FAILURE_MESSAGE = "Couldn't save on this phone. Free up some space.";
 
 /** Starts persistence and the background workers for `account`, from the restored state. */
 export function startSessionRuntime(
@@ -28,13 +27,12 @@ export function startSessionRuntime(
         throw new Error(`The session of user ${user.id} has ended.`);
       }
     };
-    const subscribeUntilStopped = (listener: () => void): void => {
-      // Redux still calls a listener that unsubscribed during the current dispatch.
-      signal.addEventListener(
-        'abort',
-        subscribe(() => !signal.aborted && listener()),
-      );
-    };
+    const listeners: (() => void)[] = [];
+    // A listener can end the session, and the remaining ones must not run then.
+    const unsubscribe = subscribe(() =>
+      listeners.forEach(listener => signal.aborted || listener()),
+    );
+    signal.addEventListener('abort', unsubscribe);
 
     const http = createHttpClient(config.apiUrl, token, signal);
     http.interceptors.response.use(undefined, (error: unknown) => {
@@ -64,7 +62,7 @@ export function startSessionRuntime(
       flushStorage: async () => writeState(context.getState()),
       watch: (selector, listener) => {
         let previousValue = selector(getState());
-        subscribeUntilStopped(() => {
+        listeners.push(() => {
           const value = selector(getState());
           if (value !== previousValue) {
             previousValue = value;
@@ -75,7 +73,7 @@ export function startSessionRuntime(
     };
 
     let hasStorageFailed = false;
-    subscribeUntilStopped(() => {
+    listeners.push(() => {
       context.flushStorage().then(
         () => (hasStorageFailed = false),
         () => {

@@ -1,0 +1,47 @@
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import { App } from '../src/App';
+import type { RootStackParamList } from '../src/navigation/routes';
+import type { AppStore } from '../src/store/createAppStore';
+import type { Scenario } from './scenario';
+
+const ASYNC_UTIL_TIMEOUT_MS = 15_000;
+
+configure({ asyncUtilTimeout: ASYNC_UTIL_TIMEOUT_MS });
+
+interface RenderedApp {
+  store: AppStore;
+  /** Opens a screen directly, for a test that is not about the way there. */
+  navigate: <Name extends keyof RootStackParamList>(
+    name: Name,
+    params?: RootStackParamList[Name],
+  ) => Promise<void>;
+  /** Kills the app and starts it again from the phone's storage. */
+  restart: () => Promise<RenderedApp>;
+}
+
+/** Renders the whole app on the scenario's phone, and waits for its first sync. */
+export async function renderApp(scenario: Scenario): Promise<RenderedApp> {
+  const { device, config, waitUntilIdle } = scenario;
+  // Background sync updates the screen whenever a response arrives, which `act` cannot enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  const { hideSplashScreen } = device.adapters.systemUi;
+  hideSplashScreen.mockClear();
+  render(<App adapters={device.adapters} config={config} />);
+  await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+  await waitUntilIdle();
+
+  return {
+    store: screen.UNSAFE_getByType(Provider).props.store,
+    navigate: async (name, params) => {
+      const [scene] = screen.UNSAFE_root.findAll(({ props }) => props.route && props.navigation);
+      act(() => scene?.props.navigation.navigate(name, params));
+      await waitUntilIdle();
+    },
+    restart: async () => {
+      screen.unmount();
+      await waitUntilIdle();
+      return renderApp(scenario);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { type AppStore, createAppStore } from '../src/store/createAppStore';
+import { networkChanged } from '../src/store/slices/connection';
+import { restoreSession, stopSession } from '../src/store/thunks/session';
+import { registerCleanup } from './cleanup';
+import type { Scenario } from './scenario';
+
+/** Starts the store and its background work without any screen, and waits for the first sync. */
+export async function startStore({ device, config, waitUntilIdle }: Scenario): Promise<AppStore> {
+  const store = createAppStore(device.adapters, config);
+  registerCleanup(
+    device.adapters.connectivity.subscribe(isConnected =>
+      store.dispatch(networkChanged(isConnected)),
+    ),
+  );
+  registerCleanup(() => store.dispatch(stopSession()));
+  await store.dispatch(restoreSession());
+  await waitUntilIdle();
+  return store;
+}
+
+/** Stops `store` as a killed process would, and starts a new one from the phone's storage. */
+export async function restartStore(scenario: Scenario, store: AppStore): Promise<AppStore> {
+  store.dispatch(stopSession());
+  await scenario.waitUntilIdle();
+  return startStore(scenario);
+}
