@@ -33,6 +33,31 @@ export function isWithinBounds({ lat, lng }: Coordinates, bounds: Bounds): boole
     : lng >= bounds.west || lng <= bounds.east;
 }
 
+/** Extends each side of `bounds` by `ratio` of its size, up to the whole world. */
+export function padBounds({ west, south, east, north }: Bounds, ratio: number): Bounds {
+  const width = west <= east ? east - west : east - west + 360;
+  const lngMargin = width * ratio;
+  const latMargin = (north - south) * ratio;
+  const isWholeWorld = width + 2 * lngMargin >= 360;
+  return {
+    west: isWholeWorld ? -180 : wrapLongitude(west - lngMargin),
+    south: Math.max(south - latMargin, -90),
+    east: isWholeWorld ? 180 : wrapLongitude(east + lngMargin),
+    north: Math.min(north + latMargin, 90),
+  };
+}
+
+/** Returns `items` ordered by their distance from `origin`, nearest first. */
+export function sortByDistance<Item extends Coordinates>(
+  items: Item[],
+  origin: Coordinates,
+): Item[] {
+  return items
+    .map(item => ({ item, distance: getDistanceMeters(origin, item) }))
+    .sort((left, right) => left.distance - right.distance)
+    .map(({ item }) => item);
+}
+
 /** Formats a distance as "450 m", "11.6 km" or "1,204 km". */
 export function formatDistance(meters: number): string {
   const roundedMeters = Math.max(10, Math.round(meters / 10) * 10);

@@ -1,0 +1,91 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { Badge } from '../../components/Badge';
+import { FindThumbnail } from '../../components/FindThumbnail';
+import { FreshnessBadge } from '../../components/FreshnessBadge';
+import { Icon } from '../../components/Icon';
+import { describeSyncState } from '../../components/syncStateDisplay';
+import { Typography } from '../../components/Typography';
+import { useChefPosition } from '../../hooks/useChefPosition';
+import type { Find } from '../../services/apiTypes';
+import { useAppSelector } from '../../store/hooks';
+import { selectSyncState } from '../../store/selectors/syncStates';
+import { FADE_DURATION_MS } from '../../theme/motion';
+import { shadows } from '../../theme/shadows';
+import { useTheme } from '../../theme/ThemeProvider';
+import { CATEGORY_LABELS } from '../../utils/categories';
+import { formatDay } from '../../utils/dates';
+import { formatDistance, getDistanceMeters } from '../../utils/geo';
+import { formatPrice } from '../../utils/price';
+import { joinParts } from '../../utils/text';
+
+const THUMBNAIL_SIZE = 104;
+const COMPACT_THUMBNAIL_SIZE = 64;
+/** Below this width, in units of the font scale, the text needs the thumbnail's room. */
+const COMPACT_WIDTH = 360;
+
+function StatusBadge({ find }: { find: Find }): ReactElement {
+  const syncState = useAppSelector(state => selectSyncState(state, find.id));
+  if (syncState) {
+    return <Badge {...describeSyncState(syncState)} />;
+  }
+  return find.visits.length > 0 ? (
+    <FreshnessBadge visits={find.visits} />
+  ) : (
+    <Badge label={formatDay(find.createdAt)} icon={CalendarDays} />
+  );
+}
+
+interface PreviewCardProps {
+  find: Find;
+  onPress: (findId: string) => void;
+}
+
+export function PreviewCard({ find, onPress }: PreviewCardProps): ReactElement {
+  const { foreground } = useTheme().getCategoryTint(find.category);
+  const { width, fontScale } = useWindowDimensions();
+  const chefPosition = useChefPosition();
+  const distance = chefPosition && formatDistance(getDistanceMeters(chefPosition, find));
+  const source = joinParts(find.supplierName ?? find.placeLabel, formatPrice(find));
+
+  return (
+    <Animated.View entering={FadeInDown.duration(FADE_DURATION_MS)}>
+      <Pressable
+        testID="preview-card"
+        role="button"
+        aria-label={`Open ${find.ingredient}`}
+        onPress={() => onPress(find.id)}
+        className="flex-row items-center gap-3 rounded-card border border-floating-border bg-surface p-[11px] active:opacity-90"
+        style={shadows.floating}
+      >
+        <FindThumbnail
+          category={find.category}
+          media={find.media}
+          size={width / fontScale < COMPACT_WIDTH ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+        />
+        <View className="flex-1 gap-0.5">
+          <Typography variant="overline" numberOfLines={1} style={{ color: foreground }}>
+            {joinParts(CATEGORY_LABELS[find.category], distance)}
+          </Typography>
+          <Typography variant="heading" numberOfLines={2}>
+            {find.ingredient}
+          </Typography>
+          {source ? (
+            <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+              {source}
+            </Typography>
+          ) : null}
+          <View className="flex-row pt-1">
+            <StatusBadge find={find} />
+          </View>
+        </View>
+        <View className="-ml-2">
+          <Icon icon={ChevronRight} color="textSecondary" />
+        </View>
+      </Pressable>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,104 @@
+import Supercluster, { type PointFeature } from 'supercluster';
+import type { MapCamera, MapViewport } from '../../adapters/map';
+import type { Find } from '../../services/apiTypes';
+import { type Coordinates, isWithinBounds, padBounds, wrapLongitude } from '../../utils/geo';
+import { getCoverPhoto } from '../../utils/media';
+import { fitCamera, getExtent, type Size, STALL_ZOOM, WORLD_WIDTH } from './camera';
+
+/** Finds that are drawn closer than this many points share a pin. */
+const CLUSTER_RADIUS = 56;
+/** A pin whose tip is just outside the bounds still shows in part, or behind the controls. */
+const VIEWPORT_MARGIN_RATIO = 0.25;
+
+export interface Pin {
+  position: Coordinates;
+  /** The pin's find. In a cluster, the newest with a photo, or else the newest. */
+  find: Find;
+  findCount: number;
+  listFinds: () => Find[];
+}
+
+export interface VisibleContent {
+  finds: Find[];
+  pins: Pin[];
+}
+
+// Supercluster needs an index signature, which only a type alias has implicitly.
+type PinProperties = { find: Find; hasPhoto: boolean };
+
+function keepBetterCover(cover: PinProperties, candidate: PinProperties): void {
+  const isBetter =
+    candidate.hasPhoto === cover.hasPhoto
+      ? candidate.find.createdAt > cover.find.createdAt
+      : candidate.hasPhoto;
+  if (isBetter) {
+    Object.assign(cover, candidate);
+  }
+}
+
+function clusterFinds(finds: Find[], { center, zoom }: MapCamera): Pin[] {
+  // Longitudes are relative to the centre, so that finds on both sides of 180° can merge.
+  const points = finds.map((find): PointFeature<PinProperties> => ({
+    type: 'Feature',
+    properties: { find, hasPhoto: getCoverPhoto(find.media) !== undefined },
+    geometry: { type: 'Point', coordinates: [wrapLongitude(find.lng - center.lng), find.lat] },
+  }));
+  // Indexing every zoom level takes over a second on a phone, so this builds one scaled level.
+  const index = new Supercluster<PinProperties, PinProperties>({
+    maxZoom: 0,
+    extent: WORLD_WIDTH,
+    radius: CLUSTER_RADIUS / 2 ** zoom,
+    reduce: keepBetterCover,
+  }).load(points);
+
+  return index.getClusters([-180, -90, 180, 90], 0).map(({ properties, geometry }): Pin => {
+    const { find } = properties;
+    if (!('cluster' in properties)) {
+      return createSinglePin(find);
+    }
+    const [relativeLng = 0, lat = 0] = geometry.coordinates;
+    return {
+      position: { lat, lng: wrapLongitude(relativeLng + center.lng) },
+      find,
+      findCount: properties.point_count,
+      listFinds: () =>
+        index.getLeaves(properties.cluster_id, Infinity).map(leaf => leaf.properties.find),
+    };
+  });
+}
+
+export function createSinglePin(find: Find): Pin {
+  return {
+    position: { lat: find.lat, lng: find.lng },
+    find,
+    findCount: 1,
+    listFinds: () => [find],
+  };
+}
+
+/** Returns the finds in view and their pins. `selectedFindId` is left out of the pins. */
+export function computeVisibleContent(
+  finds: Find[],
+  viewport: MapViewport,
+  selectedFindId: string | null,
+): VisibleContent {
+  const paddedBounds = padBounds(viewport.bounds, VIEWPORT_MARGIN_RATIO);
+  const nearbyFinds = finds.filter(find => isWithinBounds(find, paddedBounds));
+  return {
+    finds: nearbyFinds.filter(find => isWithinBounds(find, viewport.bounds)),
+    pins: clusterFinds(
+      nearbyFinds.filter(find => find.id !== selectedFindId),
+      viewport,
+    ),
+  };
+}
+
+/** Returns the camera that separates a cluster's finds, or null when no closer zoom does. */
+export function getExpansionCamera(cluster: Pin, zoom: number, area: Size): MapCamera | null {
+  const finds = cluster.listFinds();
+  const { width, height } = getExtent(cluster.find, finds);
+  const isOneStall = Math.hypot(width, height) * 2 ** STALL_ZOOM <= CLUSTER_RADIUS;
+  return isOneStall || Math.round(zoom) >= STALL_ZOOM
+    ? null
+    : fitCamera(cluster.find, finds, area, STALL_ZOOM);
+}
