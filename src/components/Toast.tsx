@@ -38,9 +38,17 @@ export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
 
+const ToastClearanceContext = createContext(0);
+
+/** Returns the distance from the window's bottom to the top of the toast, or 0 without one. */
+export function useToastClearance(): number {
+  return useContext(ToastClearanceContext);
+}
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastContent | null>(null);
-  const insets = useSafeAreaInsets();
+  const [toastHeight, setToastHeight] = useState(0);
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
 
   const showToast = useCallback((content: ToastContent) => {
     setToast({ ...content });
@@ -60,17 +68,20 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext.Provider value={showToast}>
-      {children}
+      <ToastClearanceContext.Provider value={toast ? bottom + toastHeight : 0}>
+        {children}
+      </ToastClearanceContext.Provider>
       {toast && (
         <Animated.View
           key={toast.message}
           entering={FadeInDown.duration(FADE_DURATION_MS)}
-          style={[styles.position, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+          style={[styles.position, { bottom }]}
         >
           <View
             role="alert"
             className="min-h-[50px] flex-row items-center gap-3 rounded-2xl bg-text px-4 py-2"
             style={shadows.floating}
+            onLayout={event => setToastHeight(event.nativeEvent.layout.height)}
           >
             {toast.icon && <Icon icon={toast.icon} color="background" />}
             <Typography variant="label" color="background" className="flex-1">
