@@ -78,9 +78,8 @@ export function useRouteFixtures() {
       params: { ...fixture.ids, ...validInput.params },
     });
     const path = operation.path.replaceAll(/\{(\w+)\}/g, (_match, name) => params[name]);
-    const request = server
-      .request(user)
-      [operation.method](path)
+    const agent = server.request(user);
+    const request = agent[operation.method](path)
       .query(query ?? {})
       .set(headers ?? {});
     // Superagent would otherwise encode a Buffer as JSON under a JSON content type.
