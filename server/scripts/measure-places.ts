@@ -1,4 +1,4 @@
-import { createTemporaryDatabase } from '../dev/databases.js';
+import { createMigratedDatabase } from '../dev/migrated-database.js';
 import { createDataSource } from '../src/database/data-source.js';
 import { loadGazetteer } from '../src/places/gazetteer-loader.js';
 import { searchPlaces } from '../src/places/place-search.service.js';
@@ -28,11 +28,10 @@ async function describeLatency<Input>(
   return [50, 95, 100].map(formatPercentile).join(', ');
 }
 
-const database = await createTemporaryDatabase();
+const database = await createMigratedDatabase();
 const dataSource = createDataSource(database.url);
 try {
   const { manager } = await dataSource.initialize();
-  await dataSource.runMigrations();
   console.log(`Load: ${Math.round(await measureMs(() => loadGazetteer(dataSource)))} ms`);
   for (const fileName of QUERY_FILE_NAMES) {
     const queries = await readPlaceQueries(fileName);

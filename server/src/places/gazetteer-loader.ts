@@ -18,9 +18,7 @@ function listNames(town: DatasetTown): Map<string, NameKind> {
       kindByName.set(toSearchName(name), 'country'),
     );
   }
-  return kindByName
-    .set(toSearchName(town.asciiName), 'primary')
-    .set(toSearchName(town.name), 'primary');
+  return kindByName.set(toSearchName(town.name), 'primary');
 }
 
 /** Returns the JSON parameters of `INSERT_BATCH_SQL`. */
@@ -71,7 +69,7 @@ async function insertTowns(manager: EntityManager): Promise<void> {
 
 /**
  * Fills the gazetteer tables if they are empty, and brings the aliases up to date. It is one
- * transaction, so an interrupted run leaves nothing behind and a concurrent run waits its turn.
+ * transaction, so an interrupted run leaves nothing behind and a concurrent run blocks until it commits.
  */
 export async function loadGazetteer(dataSource: DataSource): Promise<void> {
   await dataSource.transaction(async manager => {

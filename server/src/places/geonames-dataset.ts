@@ -4,8 +4,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Town } from './town.js';
 
-export interface DatasetTown extends Town {
-  asciiName: string;
+export interface DatasetTown extends Omit<Town, 'isPort'> {
   alternateNames: string[];
 }
 
@@ -13,7 +12,6 @@ export interface DatasetTown extends Town {
 const COLUMN_INDEXES = {
   id: 0,
   name: 1,
-  asciiName: 2,
   alternateNames: 3,
   lat: 4,
   lng: 5,
@@ -37,10 +35,9 @@ function parseLine(line: string): DatasetTown {
   return {
     id: Number(getField('id')),
     name: getField('name'),
-    asciiName: getField('asciiName'),
     alternateNames: getField('alternateNames')
       .split(',')
-      .filter(name => !EXCLUDED_ALTERNATE_PATTERN.test(name)),
+      .filter(name => name !== getField('name') && !EXCLUDED_ALTERNATE_PATTERN.test(name)),
     lat: Number(getField('lat')),
     lng: Number(getField('lng')),
     featureCode: getField('featureCode'),

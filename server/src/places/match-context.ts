@@ -1,7 +1,8 @@
 import { isAddressStart, isFillerWord } from './address-words.js';
-import { listAreaNames } from './areas.js';
+import { isAreaName, listAreaNames } from './areas.js';
 import { getDistanceKm } from './distance.js';
 import type { NameMatch } from './name-matches.js';
+import { MAX_PHRASE_WORD_COUNT } from './query-phrases.js';
 import type { Town } from './town.js';
 import { isMisspelling } from './typos.js';
 
@@ -22,25 +23,25 @@ export function listTownAreaNames(town: Town): string[] {
   return [town.countryCode, town.regionCode, town.subregionCode].flatMap(listAreaNames);
 }
 
-function listNearbyNames(match: NameMatch, exactMatches: NameMatch[]): string[] {
-  return exactMatches
-    .filter(other => other.phrase !== match.phrase)
-    .filter(other => other.kind === 'alias' || other.population >= match.population)
-    .filter(other => getDistanceKm(match, other) <= NEARBY_DISTANCE_KM)
-    .map(other => other.searchName);
+function listNearbyNames(match: NameMatch, referenceMatches: NameMatch[]): string[] {
+  return referenceMatches
+    .filter(reference => reference.phrase !== match.phrase)
+    .filter(reference => reference.kind === 'alias' || reference.population >= match.population)
+    .filter(reference => getDistanceKm(match, reference) <= NEARBY_DISTANCE_KM)
+    .map(reference => reference.searchName);
 }
 
 /** Returns how many of the first `words` spell all or part of one of `qualifiers`. */
 function countQualifierWords(words: string[], qualifiers: string[]): number {
-  for (let wordCount = words.length; wordCount > 0; wordCount--) {
+  for (let wordCount = Math.min(words.length, MAX_PHRASE_WORD_COUNT); wordCount > 0; wordCount--) {
     const candidateWords = words.slice(0, wordCount);
     const text = candidateWords.join(' ');
+    const isDistinctive = !candidateWords.every(isFillerWord);
     // The last word of the query can be unfinished.
     const pattern = wordCount === words.length ? ` ${text}` : ` ${text} `;
     const isQualifier = (name: string): boolean =>
       name === text ||
-      (!candidateWords.every(isFillerWord) &&
-        (` ${name} `.includes(pattern) || isMisspelling(text, name)));
+      (isDistinctive && (` ${name} `.includes(pattern) || isMisspelling(text, name)));
     if (qualifiers.some(isQualifier)) {
       return wordCount;
     }
@@ -48,41 +49,59 @@ function countQualifierWords(words: string[], qualifiers: string[]): number {
   return 0;
 }
 
-function removeQualifiers(words: string[], qualifiers: string[]): string[] {
-  const remainingWords: string[] = [];
-  for (let index = 0; index < words.length;) {
-    const wordCount = countQualifierWords(words.slice(index), qualifiers);
-    if (wordCount === 0) {
-      remainingWords.push(...words.slice(index, index + 1));
+/** Whether `words` can name a street or market: "Forville" can, "Seychelles" and "12" cannot. */
+function isProperName(words: string[]): boolean {
+  return !words.every(isFillerWord) && !isAreaName(words.join(' '));
+}
+
+/** Returns null at the first word that is no qualifier, filler or start of an address. */
+function readWordsAfter(words: string[], qualifiers: string[]): MatchContext | null {
+  const context = { isQualified: false, hasOtherWords: false, hasUnknownWords: false };
+  let remainingWords = words;
+  while (remainingWords.length > 0) {
+    const [word = '', ...followingWords] = remainingWords;
+    const qualifierWordCount = countQualifierWords(remainingWords, qualifiers);
+    if (qualifierWordCount > 0) {
+      context.isQualified = true;
+    } else if (isAddressStart(word) && isProperName(followingWords)) {
+      const address = ` ${followingWords.join(' ')}`;
+      const isQualified =
+        context.isQualified || qualifiers.some(name => address.endsWith(` ${name}`));
+      return { isQualified, hasOtherWords: true, hasUnknownWords: true };
+    } else if (isFillerWord(word)) {
+      context.hasOtherWords = true;
+    } else {
+      return null;
     }
-    index += Math.max(wordCount, 1);
+    remainingWords = remainingWords.slice(Math.max(qualifierWordCount, 1));
   }
-  return remainingWords;
+  return context;
 }
 
 /**
  * Returns null if the words after the phrase contradict the match, as in "Cannes, Italy" or
  * "Oxford Street". Words before it never do, because that is where an address has its street.
+ * `referenceMatches` are the well-known places that the query names exactly.
  */
-export function getMatchContext(match: NameMatch, exactMatches: NameMatch[]): MatchContext | null {
+export function getMatchContext(
+  match: NameMatch,
+  referenceMatches: NameMatch[],
+): MatchContext | null {
   const { wordsBefore, wordsAfter } = match.phrase;
   const areaNames = listTownAreaNames(match);
-  const otherWordsAfter = removeQualifiers(wordsAfter, [
+  const context = readWordsAfter(wordsAfter, [
     ...areaNames,
-    ...listNearbyNames(match, exactMatches),
+    ...listNearbyNames(match, referenceMatches),
   ]);
-  const firstUnknownIndex = otherWordsAfter.findIndex(word => !isFillerWord(word));
-  const isAddressAfter =
-    otherWordsAfter.length > 1 &&
-    otherWordsAfter.slice(0, firstUnknownIndex + 1).some(isAddressStart);
-  if (firstUnknownIndex >= 0 && !isAddressAfter) {
-    return null;
+  if (!context || wordsBefore.length === 0) {
+    return context;
   }
-  const otherWordsBefore = areaNames.includes(wordsBefore.join(' ')) ? [] : wordsBefore;
-  const otherWords = [...otherWordsBefore, ...otherWordsAfter];
+  if (areaNames.includes(wordsBefore.join(' '))) {
+    return { ...context, isQualified: true };
+  }
   return {
-    isQualified: otherWords.length < wordsBefore.length + wordsAfter.length,
-    hasOtherWords: otherWords.length > 0,
-    hasUnknownWords: !otherWords.every(isFillerWord),
+    isQualified: context.isQualified,
+    hasOtherWords: true,
+    hasUnknownWords: context.hasUnknownWords || !wordsBefore.every(isFillerWord),
   };
 }

@@ -13,16 +13,18 @@ import type { Phrase } from './query-phrases.js';
 import { getEffectivePopulation } from './town.js';
 
 // Scores add to log10 of the population, so one point is worth a town ten times the size.
-const SCORE_BY_MATCH_TYPE: Record<MatchType, number> = { exact: 0, prefix: -2.5, typo: -3.5 };
+const SCORE_BY_MATCH_TYPE: Record<MatchType, number> = { exact: 0, prefix: -2.5, typo: -4 };
 const SCORE_BY_NAME_KIND: Record<NameKind, number> = {
   country: 1,
   primary: 0,
   alias: -0.1,
-  major_alternate: -0.5,
-  alternate: -1,
+  major_alternate: -1.2,
+  alternate: -1.5,
 };
 const APPROXIMATE_SECONDARY_NAME_SCORE = -1;
 const PORT_SCORE = 2;
+/** Alternates include former names: "Harrisburg" must not give Juneau because it is a port. */
+const PORT_ALTERNATE_SCORE = 1;
 const QUALIFIED_SCORE = 3;
 const OTHER_WORDS_SCORE = -1;
 const UNKNOWN_WORDS_SCORE = -3;
@@ -56,7 +58,7 @@ function getMinPopulation({ matchType, phrase }: NameMatch, context: MatchContex
 }
 
 /** In "Antibs, France" the last word is the country. In "Chez Paul, Monaco" it is the town too. */
-function isMerelyArea(match: NameMatch): boolean {
+function isAreaOnlyMatch(match: NameMatch): boolean {
   const { text } = match.phrase;
   const isTownOfArea =
     ['primary', 'major_alternate'].includes(match.kind) &&
@@ -65,8 +67,8 @@ function isMerelyArea(match: NameMatch): boolean {
   return isAreaName(text) && !isTownOfArea;
 }
 
-function isConvincing(match: NameMatch, context: MatchContext, distanceKm: number): boolean {
-  if (context.hasUnknownWords && (match.matchType === 'prefix' || isMerelyArea(match))) {
+function isConfidentMatch(match: NameMatch, context: MatchContext, distanceKm: number): boolean {
+  if (context.hasUnknownWords && (match.matchType === 'prefix' || isAreaOnlyMatch(match))) {
     return false;
   }
   if (match.kind === 'country' && match.phrase.wordsBefore.length > 0) {
@@ -77,13 +79,16 @@ function isConvincing(match: NameMatch, context: MatchContext, distanceKm: numbe
 }
 
 function getScore(match: NameMatch, context: MatchContext, distanceKm: number): number {
+  const portScore = ['alternate', 'major_alternate'].includes(match.kind)
+    ? PORT_ALTERNATE_SCORE
+    : PORT_SCORE;
   const isApproximateSecondaryName = match.matchType !== 'exact' && match.kind !== 'primary';
   return (
     Math.log10(getEffectivePopulation(match)) +
     SCORE_BY_MATCH_TYPE[match.matchType] +
     SCORE_BY_NAME_KIND[match.kind] +
     (isApproximateSecondaryName ? APPROXIMATE_SECONDARY_NAME_SCORE : 0) +
-    (match.isPort ? PORT_SCORE : 0) +
+    (match.isPort ? portScore : 0) +
     (context.isQualified ? QUALIFIED_SCORE : 0) +
     (context.hasOtherWords ? OTHER_WORDS_SCORE : 0) +
     (context.hasUnknownWords ? UNKNOWN_WORDS_SCORE : 0) +
@@ -113,13 +118,16 @@ function dropPartialNames(scoredMatches: ScoredMatch[]): ScoredMatch[] {
   );
 }
 
-/** Returns the convincing matches, best first. `origin` is the user's position. */
+/** Returns the confident matches, best first. `origin` is the user's position. */
 export function rankMatches(matches: NameMatch[], origin?: Position): NameMatch[] {
-  const exactMatches = matches.filter(match => match.matchType === 'exact');
+  const referenceMatches = matches.filter(
+    match =>
+      match.matchType === 'exact' && (match.isPort || match.population >= MIN_TOWN_POPULATION),
+  );
   const scoredMatches = matches.flatMap(match => {
-    const context = getMatchContext(match, exactMatches);
+    const context = getMatchContext(match, referenceMatches);
     const distanceKm = origin ? getDistanceKm(origin, match) : Infinity;
-    return context && isConvincing(match, context, distanceKm)
+    return context && isConfidentMatch(match, context, distanceKm)
       ? [{ match, score: getScore(match, context, distanceKm) }]
       : [];
   });

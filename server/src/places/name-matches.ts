@@ -14,8 +14,6 @@ interface NameRow extends Town {
   searchName: string;
   kind: NameKind;
   alias: string | null;
-  /** Whether `aliases.json` lists the town. */
-  isPort: boolean;
 }
 
 /** A town that has a name resembling one phrase of the query. */
@@ -44,8 +42,7 @@ const MATCH_SQL = `
     ) AS similar_name
   )
   SELECT ${TOWN_COLUMNS}, phrase AS "phraseText", match_type AS "matchType",
-    search_name AS "searchName", kind, alias,
-    id IN (SELECT place_id FROM place_names WHERE kind = 'alias') AS "isPort"
+    search_name AS "searchName", kind, alias
   FROM matches, ${TOWN_LOOKUP_SQL}`;
 
 export async function findNameMatches(

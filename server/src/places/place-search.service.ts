@@ -12,6 +12,11 @@ function isNamesake(town: Town, other: Town): boolean {
   return town.id !== other.id && town.name === other.name && town.countryCode === other.countryCode;
 }
 
+function keepFirstByKey<Item>(items: Item[], getKey: (item: Item) => unknown): Item[] {
+  const keys = items.map(getKey);
+  return items.filter((item, index) => keys.indexOf(getKey(item)) === index);
+}
+
 /** Returns the towns that `query` names, best first. Towns near `origin` rank higher. */
 export async function searchPlaces(
   manager: EntityManager,
@@ -19,13 +24,12 @@ export async function searchPlaces(
   origin?: Position,
 ): Promise<Place[]> {
   const ranking = rankMatches(await findNameMatches(manager, listPhrases(query)), origin);
-  const bestMatches = ranking
-    .filter((match, index) => ranking.findIndex(other => other.id === match.id) === index)
-    .slice(0, MAX_RESULT_COUNT);
-  return bestMatches.map(match =>
+  const bestMatches = keepFirstByKey(ranking, match => match.id).slice(0, MAX_RESULT_COUNT);
+  const places = bestMatches.map(match =>
     toPlace(match, {
       alias: match.alias,
       isAmbiguous: bestMatches.some(other => isNamesake(match, other)),
     }),
   );
+  return keepFirstByKey(places, place => place.label);
 }

@@ -5,7 +5,7 @@ import { toSearchName } from './search-name.js';
 /** An address ends with its town and country, so a longer query loses its first words. */
 const MAX_SEGMENT_COUNT = 5;
 const MAX_SEGMENT_WORD_COUNT = 12;
-const MAX_PHRASE_WORD_COUNT = 6;
+export const MAX_PHRASE_WORD_COUNT = 6;
 /** Each approximate phrase costs a prefix scan and a trigram scan. */
 const MAX_APPROXIMATE_PHRASE_COUNT = 3;
 const MIN_APPROXIMATE_LENGTH = 3;
@@ -51,7 +51,9 @@ export function listPhrases(query: string): Phrase[] {
     .filter(Boolean)
     .slice(-MAX_SEGMENT_COUNT)
     .map(segment => segment.split(' ').slice(-MAX_SEGMENT_WORD_COUNT));
-  return segments.flatMap((_, segmentIndex) => listSegmentPhrases(segments, segmentIndex));
+  const phrases = segments.flatMap((_, segmentIndex) => listSegmentPhrases(segments, segmentIndex));
+  // Keeping only the last of equal phrases bounds the work for a repetitive query.
+  return phrases.filter(phrase => phrases.findLast(other => other.text === phrase.text) === phrase);
 }
 
 /** Returns the phrases that may be an unfinished or misspelt name. */

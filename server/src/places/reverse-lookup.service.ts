@@ -6,8 +6,16 @@ import { getEffectivePopulation, toPlace, type Town, TOWN_COLUMNS } from './town
 const MAX_DISTANCE_KM = 50;
 /** A town's radius grows roughly with this power of its population. */
 const POPULATION_EXPONENT = 0.3;
+/** Quays lie at the edge of a port, often nearer to the centre of a suburb. */
+const PORT_RADIUS_FACTOR = 1.5;
 /** Neighbourhoods and arrondissements, which would hide the city that contains them. */
 const DISTRICT_FEATURE_CODES = ['PPLX', 'PPLA5'];
+
+function getRelativeRadius(town: Town): number {
+  return (
+    getEffectivePopulation(town) ** POPULATION_EXPONENT * (town.isPort ? PORT_RADIUS_FACTOR : 1)
+  );
+}
 
 /** Returns the town that `position` most likely lies in, or null if none is within 50 km. */
 export async function findNearestPlace(
@@ -29,7 +37,7 @@ export async function findNearestPlace(
     ],
   );
   const getRelativeDistance = (town: Town): number =>
-    getDistanceKm(position, town) / getEffectivePopulation(town) ** POPULATION_EXPONENT;
+    getDistanceKm(position, town) / getRelativeRadius(town);
   const [nearestTown] = towns
     .filter(town => getDistanceKm(position, town) <= MAX_DISTANCE_KM)
     .sort((first, second) => getRelativeDistance(first) - getRelativeDistance(second));

@@ -1,10 +1,11 @@
 /** Letters that Unicode decomposition leaves whole. */
-const ASCII_BY_LETTER: Record<string, string> = {
+const PLAIN_FORM_BY_LETTER: Record<string, string> = {
   ı: 'i',
   ø: 'o',
   ł: 'l',
   đ: 'd',
   ð: 'd',
+  ə: 'a',
   ħ: 'h',
   ß: 'ss',
   æ: 'ae',
@@ -12,6 +13,8 @@ const ASCII_BY_LETTER: Record<string, string> = {
   þ: 'th',
   ς: 'σ',
 };
+
+const UNDECOMPOSED_LETTER_PATTERN = new RegExp(Object.keys(PLAIN_FORM_BY_LETTER).join('|'), 'g');
 
 const CANONICAL_WORDS = new Map([
   ['saint', 'st'],
@@ -31,13 +34,14 @@ const CANONICAL_WORDS = new Map([
  * accents or punctuation, so "Saint-Tropez" and "st. tropez" are both "st tropez".
  */
 export function toSearchName(text: string): string {
-  return text
+  const words = text
     .normalize('NFKD')
     .toLowerCase()
     .replaceAll(/[\p{M}'’‘ʻʼ`]/gu, '')
-    .replaceAll(/[^ -~]/g, letter => ASCII_BY_LETTER[letter] ?? letter)
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter(word => word !== '' && word !== 'and')
+    .replaceAll(UNDECOMPOSED_LETTER_PATTERN, letter => PLAIN_FORM_BY_LETTER[letter] ?? letter)
+    .match(/[\p{L}\p{N}]+/gu);
+  return (words ?? [])
+    .filter(word => word !== 'and')
     .map(word => CANONICAL_WORDS.get(word) ?? word)
     .join(' ');
 }

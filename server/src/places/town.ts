@@ -15,10 +15,13 @@ export interface Town extends Position {
   population: number;
   /** The GeoNames feature code, such as `PPLC` for a capital. */
   featureCode: string;
+  /** Whether `aliases.json` lists the town. Derived, not stored. */
+  isPort: boolean;
 }
 
 export const TOWN_COLUMNS = `id, name, country_code AS "countryCode", region_code AS "regionCode",
-  subregion_code AS "subregionCode", population, lat, lng, feature_code AS "featureCode"`;
+  subregion_code AS "subregionCode", population, lat, lng, feature_code AS "featureCode",
+  id IN (SELECT place_id FROM place_names WHERE kind = 'alias') AS "isPort"`;
 
 /** The dataset's cut-off. It lists many small administrative seats with a population of 0. */
 const MIN_POPULATION = 500;
