@@ -1,5 +1,5 @@
 import countryToCurrency from 'country-to-currency';
-import { data as isoCurrencies } from 'currency-codes';
+import { type CurrencyCodeRecord, data as packagedCurrencies } from 'currency-codes';
 import { containsAllWords, normalizeText, parseSearchWords } from './search';
 
 export interface Currency {
@@ -8,26 +8,34 @@ export interface Currency {
   decimalCount: number;
 }
 
+/** In use since 2025, which is after the list in currency-codes was published. */
+const CARIBBEAN_GUILDER: CurrencyCodeRecord = {
+  code: 'XCG',
+  number: '532',
+  digits: 2,
+  currency: 'Caribbean Guilder',
+  countries: ['Curaçao', 'Sint Maarten'],
+};
+const ISO_CURRENCIES = [...packagedCurrencies, CARIBBEAN_GUILDER];
 const DEFAULT_DECIMAL_COUNT = 2;
 const CURRENCY_BY_COUNTRY: Record<string, string> = countryToCurrency;
 const LEGAL_TENDER_CODES = new Set(Object.values(CURRENCY_BY_COUNTRY));
 
 /** Leaves out ISO 4217's metals, funds and test codes, which no country pays in. */
-const SEARCH_INDEX = isoCurrencies
-  .filter(({ code }) => LEGAL_TENDER_CODES.has(code))
-  .map(({ code, currency: name, digits: decimalCount, countries }) => ({
+const SEARCH_INDEX = ISO_CURRENCIES.filter(({ code }) => LEGAL_TENDER_CODES.has(code)).map(
+  ({ code, currency: name, digits: decimalCount, countries }) => ({
     currency: { code, name, decimalCount },
     searchText: normalizeText([code, name, ...countries].join('\n')),
-  }));
+  }),
+);
 
 export function getDecimalCount(code: string | null): number {
-  return isoCurrencies.find(currency => currency.code === code)?.digits ?? DEFAULT_DECIMAL_COUNT;
+  return ISO_CURRENCIES.find(currency => currency.code === code)?.digits ?? DEFAULT_DECIMAL_COUNT;
 }
 
-/** Returns the currency of the ISO 3166 `countryCode`, or null if the API would refuse it. */
+/** Returns the currency of the ISO 3166 `countryCode`. */
 export function getCountryCurrency(countryCode: string): string | null {
-  const code = CURRENCY_BY_COUNTRY[countryCode];
-  return isoCurrencies.find(currency => currency.code === code)?.code ?? null;
+  return CURRENCY_BY_COUNTRY[countryCode] ?? null;
 }
 
 /** Matches code, name and country. An exact code comes first, then `preferredCodes` in order. */

@@ -1,0 +1,35 @@
+import { type Draft, type DraftLocation, isGpsFix } from '../../store/drafts/draft';
+import { formatDistance } from '../../utils/geo';
+import type { GpsStatus } from './useGps';
+
+/** Beyond this, a fix may be on the wrong street. */
+const MAX_PRECISE_ACCURACY_METERS = 100;
+
+const CHOOSE_HINT = 'Pick it on the map or search for it.';
+
+export const MISSING_LOCATION_TEXT: Record<GpsStatus, { title: string; detail: string }> = {
+  idle: { title: 'No location yet', detail: CHOOSE_HINT },
+  located: { title: 'No location yet', detail: CHOOSE_HINT },
+  locating: { title: 'Finding your position…', detail: 'Carry on while GPS gets a fix.' },
+  permission_denied: { title: 'Location access is off', detail: CHOOSE_HINT },
+  timeout: { title: 'No GPS fix', detail: CHOOSE_HINT },
+  unavailable: { title: 'No GPS fix', detail: CHOOSE_HINT },
+};
+
+export function getLocationName(location: DraftLocation): string {
+  return location.placeLabel ?? (isGpsFix(location) ? 'Your GPS position' : 'Pinned position');
+}
+
+export function describeLocationSource({ accuracyMeters }: DraftLocation): string {
+  if (accuracyMeters === null) {
+    return 'Pinned on the map';
+  }
+  return accuracyMeters > MAX_PRECISE_ACCURACY_METERS
+    ? `Rough GPS fix · within ${formatDistance(accuracyMeters)}`
+    : `From GPS · within ${Math.ceil(accuracyMeters)} m`;
+}
+
+/** Returns whether a gallery item is about to be pinned at the chef's present position. */
+export function isGalleryItemAtGpsFix(draft: Draft, gpsStatus: GpsStatus): boolean {
+  return gpsStatus === 'located' && isGpsFix(draft.location) && draft.galleryMediaIds.length > 0;
+}
