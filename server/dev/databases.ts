@@ -8,7 +8,7 @@ export function getDevelopmentDatabaseUrl(): string {
   return process.env.DATABASE_URL || `postgres://${username}@127.0.0.1:5432/quayside_dev`;
 }
 
-function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
@@ -18,7 +18,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function queryMaintenanceDatabase(
+export async function queryMaintenanceDatabase(
   databaseUrl: string,
   sql: string,
   parameters: string[] = [],
@@ -32,7 +32,10 @@ async function queryMaintenanceDatabase(
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfMissing(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await queryMaintenanceDatabase(
     databaseUrl,
@@ -42,7 +45,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   if (rowCount === 0) {
     await queryMaintenanceDatabase(
       databaseUrl,
-      `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+      `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${templateName} ENCODING 'UTF8'`,
     );
   }
 }
@@ -52,11 +55,11 @@ export interface TemporaryDatabase {
   drop: () => Promise<void>;
 }
 
-/** Creates an empty, uniquely named database on the development database's server. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a uniquely named database, empty by default, on the development database's server. */
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
   const name = `quayside_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
-  await createDatabaseIfMissing(url);
+  await createDatabaseIfMissing(url, templateName);
   return {
     url,
     drop: async () => {
