@@ -1,13 +1,44 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
-import { Typography } from '../../components/Typography';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/IconButton';
+import type { RootStackParamList } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectFind } from '../../store/selectors/finds';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { DeletedFind } from './DeletedFind';
+import { PhotoGallery } from './PhotoGallery';
+import { VideoPlayback } from './VideoPlayback';
 
-export function MediaViewerScreen(): ReactElement {
+/** Shows a find's photos, or one of its videos, on a dark ground in either theme. */
+export function MediaViewerScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'MediaViewer'>): ReactElement {
+  const { findId, index } = route.params;
+  const { top } = useSafeAreaInsets();
+  const find = useAppSelector(state => selectFind(state, findId));
+  // An edit that arrives meanwhile must not swap the item that the chef is looking at.
+  const [media] = useState(find?.media ?? []);
+  const item = media[index];
+  const close = (): void => navigation.goBack();
+
+  if (!find || !item) {
+    return <DeletedFind />;
+  }
+  const photos = media.filter(({ kind }) => kind === 'photo');
   return (
-    <Screen>
-      <Typography role="heading" variant="display">
-        MediaViewer
-      </Typography>
-    </Screen>
+    <ThemeProvider scheme="dark">
+      {item.kind === 'video' ? (
+        <VideoPlayback mediaId={item.id} />
+      ) : (
+        <PhotoGallery photos={photos} initialIndex={photos.indexOf(item)} onClose={close} />
+      )}
+      <View className="absolute left-4 mt-2" style={{ top }}>
+        <IconButton icon={X} label="Close" variant="floating" onPress={close} />
+      </View>
+    </ThemeProvider>
   );
 }

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useAdapters } from '../../adapters/DeviceAdapters';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { useToast } from '../../components/Toast';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
+import type { Find } from '../../services/apiTypes';
+import { STORAGE_FAILURE_MESSAGE } from '../../services/failureMessages';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUserId } from '../../store/slices/session';
+import { deleteFind } from '../../store/thunks/writes';
+import { formatShareText } from './shareText';
+import { useFailureToast } from './useFailureToast';
+
+interface FindActionsSheetProps {
+  find: Find;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function FindActionsSheet({ find, isOpen, onClose }: FindActionsSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { sharing } = useAdapters();
+  const { openEdit } = useOpenEditor();
+  const showToast = useToast();
+  const reportFailure = useFailureToast();
+  const isAuthor = useAppSelector(selectUserId) === find.authorId;
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  const closeThen = (action: () => void) => (): void => {
+    onClose();
+    action();
+  };
+  const share = (): void =>
+    reportFailure(sharing.shareText(formatShareText(find)), "Couldn't share this find.");
+  const showOnMap = (): void =>
+    navigation.navigate('Tabs', { screen: 'Map', params: { focusFindId: find.id } }, { pop: true });
+  const report = (): void =>
+    navigation.navigate('Report', { topic: 'content', subjectId: find.id });
+  const deleteAndLeave = async (): Promise<void> => {
+    setIsConfirmingDeletion(false);
+    navigation.goBack();
+    await dispatch(deleteFind(find.id));
+    showToast({ message: 'Find deleted', icon: Trash });
+  };
+
+  return (
+    <>
+      <Sheet isOpen={isOpen} onClose={onClose} title={find.ingredient}>
+        <ListGroup>
+          <ListRow label="Share" icon={Share} onPress={closeThen(share)} />
+          <ListRow label="Show on the map" icon={MapPin} onPress={closeThen(showOnMap)} />
+          {isAuthor && (
+            <ListRow label="Edit" icon={Pencil} onPress={closeThen(() => openEdit(find.id))} />
+          )}
+          {isAuthor ? (
+            <ListRow
+              label="Delete"
+              icon={Trash}
+              isDestructive
+              onPress={closeThen(() => setIsConfirmingDeletion(true))}
+            />
+          ) : (
+            <ListRow label="Report" icon={Flag} onPress={closeThen(report)} />
+          )}
+        </ListGroup>
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirmingDeletion}
+        onClose={() => setIsConfirmingDeletion(false)}
+        title="Delete this find?"
+        message={`${find.ingredient} goes from the fleet's map and logbooks, with its photos and visits. This can't be undone.`}
+        actions={[
+          {
+            label: 'Delete find',
+            variant: 'danger',
+            onPress: () => reportFailure(deleteAndLeave(), STORAGE_FAILURE_MESSAGE),
+          },
+        ]}
+      />
+    </>
+  );
+}

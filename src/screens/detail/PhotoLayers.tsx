@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { MediaImage } from '../../components/MediaImage';
+import { mediaOverlay } from '../../theme/themes';
+import type { FullPhoto } from './useFullPhoto';
+
+interface PhotoLayersProps {
+  mediaId: string;
+  photo: FullPhoto;
+}
+
+/** Covers its parent with the thumbnail, then with the full photo or the reason it is missing. */
+export function PhotoLayers({ mediaId, photo }: PhotoLayersProps): ReactElement {
+  const { isRequested, problem, onError } = photo;
+  return (
+    <>
+      <MediaImage mediaId={mediaId} variant="thumbnail" />
+      {problem ? (
+        <View className="absolute bottom-0 left-0 right-0 top-0 items-center justify-center px-5 pt-24">
+          <Badge label={problem.label} icon={problem.icon} tint={mediaOverlay} />
+        </View>
+      ) : (
+        <MediaImage mediaId={mediaId} variant="full" isRequested={isRequested} onError={onError} />
+      )}
+    </>
+  );
+}

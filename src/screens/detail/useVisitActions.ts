@@ -1,0 +1,67 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import { useState } from 'react';
+import { useAdapters } from '../../adapters/DeviceAdapters';
+import { useToast } from '../../components/Toast';
+import type { Find, Visit } from '../../services/apiTypes';
+import { STORAGE_FAILURE_MESSAGE } from '../../services/failureMessages';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUserId } from '../../store/slices/session';
+import { confirmVisit } from '../../store/thunks/writes';
+import { formatLocalDate } from '../../utils/dates';
+import { useFailureToast } from './useFailureToast';
+
+const RECORDED_TOASTS = {
+  found: { message: 'Visit confirmed', icon: BadgeCheck },
+  not_found: { message: 'Marked as not there', icon: CircleOff },
+};
+
+export interface VisitActions {
+  todaysVisit: Visit | undefined;
+  /** The chef's visit whose sheet is open. */
+  editedVisit: Visit | undefined;
+  record: (outcome: Visit['outcome']) => void;
+  edit: (visitDate: string) => void;
+  stopEditing: () => void;
+}
+
+export function useVisitActions(find: Find): VisitActions {
+  const dispatch = useAppDispatch();
+  const userId = useAppSelector(selectUserId);
+  const { haptics } = useAdapters();
+  const showToast = useToast();
+  const reportFailure = useFailureToast();
+  // A date and not an id: when another phone confirmed first, its visit replaces this phone's.
+  const [editedDate, setEditedDate] = useState<string | null>(null);
+
+  const getOwnVisit = (visitDate: string | null): Visit | undefined =>
+    find.visits.find(visit => visit.userId === userId && visit.visitDate === visitDate);
+
+  const recordVisit = async (outcome: Visit['outcome']): Promise<void> => {
+    const today = formatLocalDate(new Date());
+    const editToday = (): void => setEditedDate(today);
+    const visitId = await dispatch(confirmVisit(find.id, outcome));
+    haptics.playFeedback(visitId ? 'success' : 'warning');
+    if (visitId) {
+      showToast({
+        ...RECORDED_TOASTS[outcome],
+        action: { label: 'Add a note', onPress: editToday },
+      });
+      return;
+    }
+    const isMarkedAbsent = getOwnVisit(today)?.outcome === 'not_found';
+    showToast({
+      message: 'Already confirmed today',
+      icon: BadgeCheck,
+      action: isMarkedAbsent ? { label: 'Change', onPress: editToday } : undefined,
+    });
+  };
+
+  return {
+    todaysVisit: getOwnVisit(formatLocalDate(new Date())),
+    editedVisit: getOwnVisit(editedDate),
+    record: outcome => reportFailure(recordVisit(outcome), STORAGE_FAILURE_MESSAGE),
+    edit: setEditedDate,
+    stopEditing: () => setEditedDate(null),
+  };
+}
