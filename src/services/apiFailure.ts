@@ -37,7 +37,31 @@ export function toApiFailure(error: unknown): ApiFailure {
   return isApiFailure(error) ? error : { status: null, code: 'unexpected' };
 }
 
+export function isRequestError(error: unknown): boolean {
+  return isAxiosError(error) || isApiFailure(error);
+}
+
+/** Translates the rejection of a file transfer, which means that no response arrived. */
+export function rejectAsUnreachable(cause: unknown): Promise<never> {
+  return Promise.reject({ status: null, code: 'unreachable', cause });
+}
+
+/** Returns whether the link or the whole API is down, whatever the request was. */
+export function isOutage({ status, code }: ApiFailure): boolean {
+  return status === null ? code === 'unreachable' : GATEWAY_STATUSES.includes(status);
+}
+
 /** Returns whether the same request can succeed later without any change. */
-export function isTransientFailure({ status }: ApiFailure): boolean {
-  return status === null || status === 429 || GATEWAY_STATUSES.includes(status);
+export function isTransientFailure(failure: ApiFailure): boolean {
+  return isOutage(failure) || failure.status === 429;
+}
+
+/** Covers an error in the app's own code too, which has no status. */
+export function isInternalError(failure: ApiFailure): boolean {
+  return !isOutage(failure) && (failure.status === null || failure.status >= 500);
+}
+
+/** Returns whether the record that the request refers to no longer exists. */
+export function isRecordGone({ code }: ApiFailure): boolean {
+  return code === 'not_found' || code === 'find_deleted';
 }

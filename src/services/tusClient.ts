@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import type { FileSystem } from '../adapters/files';
-import { createResponseFailure } from './apiFailure';
+import { createResponseFailure, rejectAsUnreachable } from './apiFailure';
 
 const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
 /** Bounds the memory and the temporary file that one request needs on the phone. */
@@ -47,7 +47,7 @@ async function sendSlice(upload: ResumableUpload, start: number, end: number): P
       signal: upload.signal,
       onProgress: sentByteCount => upload.onProgress(start + sentByteCount),
     })
-    .catch((cause: unknown) => Promise.reject({ status: null, code: 'unreachable', cause }));
+    .catch(rejectAsUnreachable);
   if (response.status !== 204) {
     throw createResponseFailure(response.status, parseErrorBody(response.body));
   }

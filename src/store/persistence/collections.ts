@@ -7,8 +7,6 @@ import type { RootState } from '../types';
 export interface Collection {
   name: string;
   isFleetScoped: boolean;
-  /** Written after every other change, because it states that they are stored. */
-  isCursor: boolean;
   select: (state: RootState) => Record<string, unknown>;
 }
 
@@ -27,24 +25,14 @@ const selectCursors = createSelector(
 );
 
 export const COLLECTIONS = [
-  { name: 'outbox', isFleetScoped: false, isCursor: false, select: selectOperationsBySequence },
-  { name: 'drafts', isFleetScoped: false, isCursor: false, select: selectChangedDraftsById },
-  { name: 'media', isFleetScoped: false, isCursor: false, select: state => state.localMedia.byId },
-  {
-    name: 'substitutes',
-    isFleetScoped: false,
-    isCursor: false,
-    select: state => state.substitutes.byId,
-  },
-  { name: 'settings', isFleetScoped: false, isCursor: false, select: selectSettings },
-  { name: 'finds', isFleetScoped: true, isCursor: false, select: state => state.findCache.byId },
-  {
-    name: 'explored',
-    isFleetScoped: true,
-    isCursor: false,
-    select: state => state.explored.lastOpenedAtByFindId,
-  },
-  { name: 'cursors', isFleetScoped: true, isCursor: true, select: selectCursors },
+  { name: 'outbox', isFleetScoped: false, select: selectOperationsBySequence },
+  { name: 'drafts', isFleetScoped: false, select: selectChangedDraftsById },
+  { name: 'media', isFleetScoped: false, select: state => state.localMedia.byId },
+  { name: 'substitutes', isFleetScoped: false, select: state => state.substitutes.byId },
+  { name: 'settings', isFleetScoped: false, select: selectSettings },
+  { name: 'finds', isFleetScoped: true, select: state => state.findCache.byId },
+  { name: 'explored', isFleetScoped: true, select: state => state.explored.lastOpenedAtByFindId },
+  { name: 'cursors', isFleetScoped: true, select: selectCursors },
 ] as const satisfies Collection[];
 
 export type CollectionName = (typeof COLLECTIONS)[number]['name'];

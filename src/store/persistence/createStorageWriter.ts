@@ -2,12 +2,14 @@ import type { KeyValueStorage } from '../../adapters/files';
 import { selectFleetId } from '../slices/findCache';
 import type { RootState } from '../types';
 import { ACCOUNT_SCOPE, type Collection, COLLECTIONS } from './collections';
+import { removeKeys, TOMBSTONE } from './storageBatches';
 import { ACCOUNT_KEY, getUserKeyPrefix, THEME_KEY } from './storageKeys';
+
+export class StorageError extends Error {}
 
 interface StorageChanges {
   entries: Record<string, string>;
   removedKeys: string[];
-  cursorEntries: Record<string, string>;
 }
 
 function getKeyPrefix(userId: string, collection: Collection, state: RootState): string {
@@ -16,7 +18,7 @@ function getKeyPrefix(userId: string, collection: Collection, state: RootState):
 }
 
 function diffStates(userId: string, stored: RootState, current: RootState): StorageChanges {
-  const changes: StorageChanges = { entries: {}, removedKeys: [], cursorEntries: {} };
+  const changes: StorageChanges = { entries: {}, removedKeys: [] };
   if (stored.session !== current.session) {
     changes.entries[ACCOUNT_KEY] = JSON.stringify(current.session.account);
     changes.entries[THEME_KEY] = JSON.stringify(current.session.theme);
@@ -30,14 +32,14 @@ function diffStates(userId: string, stored: RootState, current: RootState): Stor
     const storedPrefix = getKeyPrefix(userId, collection, stored);
     const currentPrefix = getKeyPrefix(userId, collection, current);
     const hasNewScope = storedPrefix !== currentPrefix;
-    const entries = collection.isCursor ? changes.cursorEntries : changes.entries;
     for (const id of Object.keys(currentValues)) {
       if (hasNewScope || currentValues[id] !== storedValues[id]) {
-        entries[currentPrefix + id] = JSON.stringify(currentValues[id]);
+        changes.entries[currentPrefix + id] = JSON.stringify(currentValues[id]);
       }
     }
     for (const id of Object.keys(storedValues)) {
       if (hasNewScope || !(id in currentValues)) {
+        changes.entries[storedPrefix + id] = TOMBSTONE;
         changes.removedKeys.push(storedPrefix + id);
       }
     }
@@ -45,25 +47,10 @@ function diffStates(userId: string, stored: RootState, current: RootState): Stor
   return changes;
 }
 
-/** The order means that an interruption can repeat work but never lose it. */
-async function applyStorageChanges(
-  storage: KeyValueStorage,
-  changes: StorageChanges,
-): Promise<void> {
-  if (Object.keys(changes.entries).length > 0) {
-    await storage.setMany(changes.entries);
-  }
-  if (changes.removedKeys.length > 0) {
-    await storage.removeMany(changes.removedKeys);
-  }
-  if (Object.keys(changes.cursorEntries).length > 0) {
-    await storage.setMany(changes.cursorEntries);
-  }
-}
-
 /**
  * Returns a function that stores the values that differ from the last stored state. Writes run
  * one at a time, each takes the newest state, and a failed write is repeated by the next one.
+ * Removed values become tombstones in the same atomic call, so storage always holds a whole state.
  */
 export function createStorageWriter(
   storage: KeyValueStorage,
@@ -76,13 +63,19 @@ export function createStorageWriter(
 
   const writeLatestState = async (): Promise<void> => {
     const state = latestState;
-    await applyStorageChanges(storage, diffStates(userId, storedState, state));
+    const { entries, removedKeys } = diffStates(userId, storedState, state);
+    if (Object.keys(entries).length > 0) {
+      await storage.setMany(entries);
+    }
     storedState = state;
+    await removeKeys(storage, removedKeys);
   };
 
   return state => {
     latestState = state;
     lastWrite = lastWrite.then(writeLatestState, writeLatestState);
-    return lastWrite;
+    return lastWrite.catch((cause: unknown) => {
+      throw new StorageError(`Storing the state of user ${userId} failed: ${String(cause)}`);
+    });
   };
 }

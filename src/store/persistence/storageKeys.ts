@@ -13,8 +13,12 @@ export function getUserDirectory(userId: string): string {
   return `users/${userId}`;
 }
 
+export function getMediaDirectory(userId: string): string {
+  return `${getUserDirectory(userId)}/media`;
+}
+
 export function getMediaPath(userId: string, fileName: string): string {
-  return `${getUserDirectory(userId)}/media/${fileName}`;
+  return `${getMediaDirectory(userId)}/${fileName}`;
 }
 
 export function getThumbnailDirectory(userId: string): string {

@@ -4,7 +4,7 @@ import { selectIsOffline } from '../slices/connection';
 import { selectCachedFindsById } from '../slices/findCache';
 import { type LocalMedia, selectLocalMediaById } from '../slices/localMedia';
 import { selectIsMediaHeld } from '../slices/preferences';
-import { isVisitOperation } from '../sync/operations';
+import { isContentOperation, isVisitOperation } from '../sync/operations';
 import type { RootState } from '../types';
 import { selectFindLookup, selectFindOperations } from './finds';
 
@@ -95,6 +95,16 @@ export const selectSyncStates = createSelector(
 
 export function selectSyncState(state: RootState, findId: string): SyncState | undefined {
   return selectSyncStates(state)[findId];
+}
+
+/** The finds with text or files that only this phone has. */
+export function selectUnsentFindIds(state: RootState): Set<string> {
+  return new Set([
+    ...selectFindOperations(state)
+      .filter(isContentOperation)
+      .map(operation => operation.findId),
+    ...selectPendingUploads(state).map(upload => upload.find.id),
+  ]);
 }
 
 /** The number of finds, edits, visits and files that have not reached the server. */

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Schemas } from '../../services/apiTypes';
+import { changePageReceived } from './findCache';
 import { fleetLeft } from './fleet';
 import { writeQueued } from './outbox';
 
@@ -33,9 +34,16 @@ export const exploredSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(fleetLeft, () => initialState)
+      .addCase(changePageReceived, (state, { payload }) =>
+        payload.page.deletedFindIds.forEach(findId =>
+          Reflect.deleteProperty(state.lastOpenedAtByFindId, findId),
+        ),
+      )
       .addCase(writeQueued, (state, { payload }) => {
         if (payload.type === 'recordExplored') {
           storeLaterEntry(state, payload);
+        } else if (payload.type === 'deleteFind') {
+          Reflect.deleteProperty(state.lastOpenedAtByFindId, payload.findId);
         }
       }),
   selectors: { selectLastOpenedAtByFindId: state => state.lastOpenedAtByFindId },

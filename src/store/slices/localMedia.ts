@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiFailure } from '../../services/apiFailure';
+import { preferencesChanged } from './preferences';
 
 /** The phone's copy of a media item, kept until the find is published with it. */
 export interface LocalMedia {
@@ -49,6 +50,12 @@ export const localMediaSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder.addCase(preferencesChanged, (state, { payload }) => {
+      if (payload.isMediaHeld) {
+        Object.values(state.byId).forEach(file => (file.isReleased = false));
+      }
+    }),
   selectors: { selectLocalMediaById: state => state.byId },
 });
 

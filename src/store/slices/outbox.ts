@@ -59,7 +59,11 @@ export const outboxSlice = createSlice({
     builder.addCase(fleetLeft, state => {
       state.operations = state.operations.filter(operation => operation.type === 'setTheme');
     }),
-  selectors: { selectOperations: state => state.operations },
+  selectors: {
+    selectOperations: state => state.operations,
+    selectUnsentTheme: state =>
+      state.operations.find(operation => operation.type === 'setTheme')?.theme,
+  },
 });
 
 export const {
@@ -70,4 +74,4 @@ export const {
   operationCompleted,
   operationDiscarded,
 } = outboxSlice.actions;
-export const { selectOperations } = outboxSlice.selectors;
+export const { selectOperations, selectUnsentTheme } = outboxSlice.selectors;

@@ -4,6 +4,8 @@ import type { ThemePreference, User } from '../../services/apiTypes';
 export interface Account {
   token: string;
   user: User;
+  /** True while a request to delete the account has an unknown outcome. */
+  isDeletionUnconfirmed?: boolean;
 }
 
 interface SessionState {
@@ -43,6 +45,11 @@ export const sessionSlice = createSlice({
         state.account.user = payload;
       }
     },
+    deletionUnconfirmedChanged: (state, { payload }: PayloadAction<boolean>) => {
+      if (state.account) {
+        state.account.isDeletionUnconfirmed = payload;
+      }
+    },
     themeChanged: (state, { payload }: PayloadAction<ThemePreference>) => {
       state.theme = payload;
     },
@@ -52,17 +59,25 @@ export const sessionSlice = createSlice({
     selectToken: state => state.account?.token ?? null,
     selectUser: state => state.account?.user ?? null,
     selectUserId: state => state.account?.user.id ?? null,
+    selectIsDeletionUnconfirmed: state => state.account?.isDeletionUnconfirmed ?? false,
     selectThemePreference: state => state.theme,
     selectHasSessionExpired: state => state.hasExpired,
   },
 });
 
-export const { sessionStarted, sessionEnded, userReceived, themeChanged } = sessionSlice.actions;
+export const {
+  sessionStarted,
+  sessionEnded,
+  userReceived,
+  deletionUnconfirmedChanged,
+  themeChanged,
+} = sessionSlice.actions;
 export const {
   selectIsRestored,
   selectToken,
   selectUser,
   selectUserId,
+  selectIsDeletionUnconfirmed,
   selectThemePreference,
   selectHasSessionExpired,
 } = sessionSlice.selectors;

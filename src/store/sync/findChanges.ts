@@ -59,7 +59,7 @@ export function applyChanges<Content extends FindContent>(
 export function mergeChanges(earlier: FindChanges, later: FindChanges): FindChanges {
   const removedMediaIds = [...(earlier.removedMediaIds ?? []), ...(later.removedMediaIds ?? [])];
   const addedMedia = [...(earlier.addedMedia ?? []), ...(later.addedMedia ?? [])].filter(
-    item => !removedMediaIds.includes(item.id),
+    ({ id }, index, items) => !removedMediaIds.includes(id) && getIds(items).indexOf(id) === index,
   );
   const fields = { ...earlier, ...later };
   if (addedMedia.length + removedMediaIds.length === 0) {

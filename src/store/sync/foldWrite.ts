@@ -4,6 +4,7 @@ import {
   isContentOperation,
   isModifiable,
   isVisitOperation,
+  mergeVisitChanges,
   type Operation,
   type Write,
 } from './operations';
@@ -51,17 +52,17 @@ function foldFindUpdate(operations: Operation[], write: WriteOf<'updateFind'>): 
 }
 
 function foldVisitUpdate(operations: Operation[], write: WriteOf<'updateVisit'>): Revision {
-  const last = operations
+  const modifiable = operations
     .filter(isVisitOperation)
-    .filter(operation => operation.visitId === write.visitId)
-    .at(-1);
-  if (!last || last.type === 'deleteVisit' || !isModifiable(last)) {
+    .filter(operation => operation.visitId === write.visitId && isModifiable(operation));
+  const [first] = modifiable;
+  if (!first || first.type === 'deleteVisit') {
     return { operations, write };
   }
-  const changes = { ...last.changes, ...write.changes };
+  const changes = { ...mergeVisitChanges(modifiable, write.visitId), ...write.changes };
   return {
-    operations: replaceOperations(operations, [], { ...last, changes, rejection: null }),
-    write: last.type === 'createVisit' && last.isAttempted ? write : undefined,
+    operations: replaceOperations(operations, modifiable, { ...first, changes, rejection: null }),
+    write: first.type === 'createVisit' && first.isAttempted ? { ...write, changes } : undefined,
   };
 }
 

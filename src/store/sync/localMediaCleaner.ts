@@ -1,7 +1,9 @@
+import { getMediaDirectory, getMediaPath } from '../persistence/storageKeys';
 import { selectFindLookup, selectFindOperations } from '../selectors/finds';
 import { selectDraft, selectDraftsById } from '../slices/drafts';
 import { type LocalMedia, localMediaRemoved, selectLocalMediaById } from '../slices/localMedia';
 import type { RootState } from '../types';
+import { reportBackgroundError } from './reportBackgroundError';
 import type { SyncContext } from './syncContext';
 import { createWorker } from './worker';
 
@@ -17,6 +19,18 @@ function isFileNeeded(state: RootState, file: LocalMedia): boolean {
   const isAwaited =
     item !== undefined && (item.uploadState !== 'uploaded' || find?.status !== 'published');
   return isInDraft || hasOperation || isAwaited;
+}
+
+/** The app can be killed between importing a file and storing its record, or before removing it. */
+async function removeUnrecordedFiles({ files, userId, getState }: SyncContext): Promise<void> {
+  const fileNames = await files.listDirectory(getMediaDirectory(userId));
+  const recordedPaths = Object.values(selectLocalMediaById(getState())).map(file => file.path);
+  await Promise.all(
+    fileNames
+      .map(fileName => getMediaPath(userId, fileName))
+      .filter(path => !recordedPaths.includes(path))
+      .map(path => files.remove(path)),
+  );
 }
 
 /** Deletes the local files that no draft, operation or upload needs any more. */
@@ -36,4 +50,6 @@ export function startLocalMediaCleaner(context: SyncContext): void {
 
   context.watch(selectFindLookup, triggerCleanup);
   context.watch(selectDraftsById, triggerCleanup);
+  // It runs only at start, because later it could remove a file that the editor is importing.
+  void removeUnrecordedFiles(context).catch(reportBackgroundError).then(triggerCleanup);
 }

@@ -1,4 +1,9 @@
-import { type ApiFailure, isTransientFailure, toApiFailure } from '../../services/apiFailure';
+import {
+  type ApiFailure,
+  isInternalError,
+  isTransientFailure,
+  toApiFailure,
+} from '../../services/apiFailure';
 import type { Find, Schemas } from '../../services/apiTypes';
 import { LONG_TIMEOUT_MS } from '../../services/http';
 import { resumeUpload } from '../../services/tusClient';
@@ -8,6 +13,7 @@ import { findsReceived } from '../slices/findCache';
 import { type LocalMedia, uploadFailed } from '../slices/localMedia';
 import { uploadProgressed } from '../slices/transfers';
 import type { RootState } from '../types';
+import { reportBackgroundError } from './reportBackgroundError';
 import type { SyncContext } from './syncContext';
 import { createWorker, getBackoffMs } from './worker';
 
@@ -27,8 +33,10 @@ function selectNextFile(state: RootState): LocalMedia | undefined {
 }
 
 function isRetryable(failure: ApiFailure): boolean {
-  // tus answers 409 when the offset has moved, which the next HEAD request resolves.
-  return isTransientFailure(failure) || failure.status === 409 || Number(failure.status) >= 500;
+  // A retry requests the target and the offset again, which resolves an expired upload (404) and
+  // an offset that has moved (409).
+  const isStale = failure.status === 404 || failure.status === 409;
+  return isStale || isTransientFailure(failure) || isInternalError(failure);
 }
 
 async function uploadFile(
@@ -112,7 +120,11 @@ export function startMediaUploader(context: SyncContext, syncRecords: () => Prom
       attemptsByMediaId.delete(file.id);
       return null;
     } catch (error) {
-      return signal.aborted ? null : await handleFailure(file.id, attempts, toApiFailure(error));
+      if (signal.aborted) {
+        return null;
+      }
+      reportBackgroundError(error);
+      return await handleFailure(file.id, attempts, toApiFailure(error));
     } finally {
       dispatch(uploadProgressed(null));
     }

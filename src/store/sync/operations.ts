@@ -78,8 +78,28 @@ export function dependsOn(later: Operation, earlier: Operation): boolean {
   }
   return (
     later.findId === earlier.findId &&
-    (earlier.type === 'createFind' || later.type === 'updateFind')
+    (earlier.type === 'createFind' ||
+      (earlier.type === 'updateFind' && later.type === 'updateFind'))
   );
+}
+
+/** Returns whether `later` deletes the record that `earlier` writes. */
+export function isSupersededBy(earlier: FindOperation, later: Operation): boolean {
+  if (later.sequence <= earlier.sequence) {
+    return false;
+  }
+  return later.type === 'deleteVisit'
+    ? isVisitOperation(earlier) && earlier.visitId === later.visitId
+    : later.type === 'deleteFind' && earlier.findId === later.findId;
+}
+
+/** Returns the combined changes of the operations that write the visit `visitId`. */
+export function mergeVisitChanges(operations: Operation[], visitId: string): VisitChanges {
+  return operations
+    .filter(isVisitOperation)
+    .filter(operation => operation.visitId === visitId)
+    .map(operation => (operation.type === 'deleteVisit' ? {} : operation.changes))
+    .reduce((merged, changes) => ({ ...merged, ...changes }), {});
 }
 
 /** Returns the first operation that is neither rejected nor waiting for a rejected one. */

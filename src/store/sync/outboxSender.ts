@@ -1,4 +1,10 @@
-import { type ApiFailure, isTransientFailure, toApiFailure } from '../../services/apiFailure';
+import {
+  type ApiFailure,
+  isInternalError,
+  isRecordGone,
+  isTransientFailure,
+  toApiFailure,
+} from '../../services/apiFailure';
 import type { Find } from '../../services/apiTypes';
 import { getFailureMessage } from '../../services/failureMessages';
 import { findRemoved, findsReceived } from '../slices/findCache';
@@ -6,10 +12,18 @@ import { noticeRaised } from '../slices/notice';
 import {
   operationAttempted,
   operationCompleted,
+  operationDiscarded,
   operationRejected,
   selectOperations,
 } from '../slices/outbox';
-import { getNextOperation, isFindOperation, type Operation } from './operations';
+import {
+  getNextOperation,
+  isFindOperation,
+  isSupersededBy,
+  isVisitOperation,
+  mergeVisitChanges,
+  type Operation,
+} from './operations';
 import { sendOperation } from './sendOperation';
 import type { SyncContext } from './syncContext';
 
@@ -29,20 +43,29 @@ function completeOperation(
   dispatch(operationCompleted(operation.sequence));
 }
 
-function handleRefusal(context: SyncContext, operation: Operation, failure: ApiFailure): void {
+/** Returns whether the chef loses nothing, and needs no message, when `operation` is dropped. */
+function isObsolete(operation: Operation, failure: ApiFailure, operations: Operation[]): boolean {
   const isDeletion = operation.type === 'deleteFind' || operation.type === 'deleteVisit';
-  const isAlreadyGone = failure.code === 'not_found' || failure.code === 'find_deleted';
-  if (!isFindOperation(operation) || (isDeletion && isAlreadyGone)) {
+  return (
+    !isFindOperation(operation) ||
+    (isDeletion && isRecordGone(failure)) ||
+    operations.some(later => isSupersededBy(operation, later))
+  );
+}
+
+function handleRefusal(context: SyncContext, operation: Operation, failure: ApiFailure): void {
+  const operations = selectOperations(context.getState());
+  if (isObsolete(operation, failure, operations)) {
     completeOperation(context, operation, null);
     return;
   }
-  const isDuplicateVisitWithoutNote =
-    operation.type === 'createVisit' &&
-    failure.code === 'already_confirmed_today' &&
-    !operation.changes.note;
+  const isImpossibleVisitWithoutNote =
+    isVisitOperation(operation) &&
+    (failure.code === 'already_confirmed_today' || failure.code === 'find_deleted') &&
+    !mergeVisitChanges(operations, operation.visitId).note;
   context.dispatch(
-    isDuplicateVisitWithoutNote
-      ? operationCompleted(operation.sequence)
+    isImpossibleVisitWithoutNote
+      ? operationDiscarded(operation)
       : operationRejected({ sequence: operation.sequence, rejection: failure }),
   );
   context.dispatch(noticeRaised(getFailureMessage(failure)));
@@ -50,21 +73,17 @@ function handleRefusal(context: SyncContext, operation: Operation, failure: ApiF
 
 /**
  * Returns a function that sends operations one at a time until none can be sent. It rejects with
- * a failure that leaves the operation queued, so that the caller backs off.
+ * an error that leaves the operation queued, so that the caller backs off.
  */
 export function createOutboxSender(context: SyncContext): () => Promise<void> {
   const serverErrorCounts = new Map<number, number>();
 
   const isRefusal = ({ sequence }: Operation, failure: ApiFailure): boolean => {
-    if (
-      isTransientFailure(failure) ||
-      failure.status === 401 ||
-      failure.code === 'fleet_not_found'
-    ) {
+    if (isTransientFailure(failure) || failure.status === 401) {
       return false;
     }
     const serverErrorCount = (serverErrorCounts.get(sequence) ?? 0) + 1;
-    if (Number(failure.status) >= 500 && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
+    if (isInternalError(failure) && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
       serverErrorCounts.set(sequence, serverErrorCount);
       return false;
     }
@@ -84,7 +103,7 @@ export function createOutboxSender(context: SyncContext): () => Promise<void> {
       } catch (error) {
         const failure = toApiFailure(error);
         if (!isRefusal(operation, failure)) {
-          throw failure;
+          throw error;
         }
         handleRefusal(context, operation, failure);
       }

@@ -3,9 +3,10 @@ import { LONG_TIMEOUT_MS } from '../../services/http';
 import { exploredEntriesReceived } from '../slices/explored';
 import { changePageReceived, selectFleetId } from '../slices/findCache';
 import { fleetReceived, selectChefNames } from '../slices/fleet';
-import { selectOperations } from '../slices/outbox';
-import { selectUser, themeChanged } from '../slices/session';
+import { selectUnsentTheme } from '../slices/outbox';
+import { deletionUnconfirmedChanged, selectUser, themeChanged } from '../slices/session';
 import { applyUser } from '../thunks/membership';
+import { recoverDeletedFinds } from '../thunks/unsentWork';
 import type { SyncContext } from './syncContext';
 
 export async function pullUser({ http, dispatch, getState }: SyncContext): Promise<void> {
@@ -16,9 +17,8 @@ export async function pullUser({ http, dispatch, getState }: SyncContext): Promi
     return;
   }
   dispatch(applyUser(user));
-  if (!selectOperations(getState()).some(operation => operation.type === 'setTheme')) {
-    dispatch(themeChanged(user.theme));
-  }
+  dispatch(deletionUnconfirmedChanged(false));
+  dispatch(themeChanged(selectUnsentTheme(getState()) ?? user.theme));
 }
 
 export async function pullFleet({ http, dispatch, getState }: SyncContext): Promise<void> {
@@ -58,7 +58,7 @@ function hasUnknownChef(finds: Find[], chefNames: Record<string, string>): boole
 }
 
 /** Pulls one page of the change feed, and resolves to whether more pages follow. */
-export async function pullChangePage(context: SyncContext): Promise<boolean> {
+export async function pullChangePage(context: SyncContext, timeoutMs: number): Promise<boolean> {
   const { http, dispatch, getState } = context;
   const { cursor } = getState().findCache;
   if (!cursor) {
@@ -67,8 +67,13 @@ export async function pullChangePage(context: SyncContext): Promise<boolean> {
   const { fleetId, revision } = cursor;
   const { data: page } = await http.get<Schemas['ChangePage']>(`/fleets/${fleetId}/changes`, {
     params: { sinceRevision: revision },
-    timeout: LONG_TIMEOUT_MS,
+    timeout: timeoutMs,
   });
+  // Leaving and rejoining the fleet during the request restarts the feed.
+  if (getState().findCache.cursor !== cursor) {
+    return true;
+  }
+  dispatch(recoverDeletedFinds(page.deletedFindIds));
   dispatch(changePageReceived({ fleetId, page, receivedAt: new Date().toISOString() }));
   if (hasUnknownChef(page.finds, selectChefNames(getState()))) {
     await pullFleet(context);

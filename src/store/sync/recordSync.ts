@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
-import { toApiFailure } from '../../services/apiFailure';
+import { isOutage, toApiFailure } from '../../services/apiFailure';
+import { DEFAULT_TIMEOUT_MS, LONG_TIMEOUT_MS } from '../../services/http';
 import { reachabilityChanged, selectHasNetwork } from '../slices/connection';
 import { selectOperations } from '../slices/outbox';
 import type { RootState } from '../types';
@@ -41,7 +42,9 @@ export function startRecordSync(context: SyncContext): RecordSync {
     if (isRefreshDue) {
       await pullExploredEntries(context);
     }
-    while (await pullChangePage(context)) {
+    // A poll must notice a dead link soon. A refresh has just proved the link, so it can wait.
+    const timeoutMs = isRefreshDue ? LONG_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
+    while (await pullChangePage(context, timeoutMs)) {
       await sendOutbox();
     }
     completedRefreshCount = refreshCount;
@@ -54,10 +57,11 @@ export function startRecordSync(context: SyncContext): RecordSync {
     try {
       await exchangeRecords();
     } catch (error) {
-      dispatch(reachabilityChanged(toApiFailure(error).code !== 'unreachable'));
+      const failure = toApiFailure(error);
+      dispatch(reachabilityChanged(!isOutage(failure)));
       // The retry starts with GET /me: a small probe, which also reveals a removal from the fleet.
       requestedRefreshCount += 1;
-      if (toApiFailure(error).code === 'fleet_not_found') {
+      if (failure.code === 'fleet_not_found') {
         await pullUser(context);
       }
       throw error;

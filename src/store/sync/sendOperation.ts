@@ -6,7 +6,8 @@ function toRequest(operation: Operation): AxiosRequestConfig {
   switch (operation.type) {
     case 'createFind': {
       const { findId: id, fleetId, createdAt, content } = operation;
-      const data: Schemas['CreateFindRequest'] = { ...content, id, fleetId, createdAt };
+      const media = content.media.map((item, order) => ({ ...item, order }));
+      const data: Schemas['CreateFindRequest'] = { ...content, media, id, fleetId, createdAt };
       return { method: 'post', url: '/finds', data };
     }
     case 'updateFind':

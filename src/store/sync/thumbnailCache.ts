@@ -1,4 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import {
+  createResponseFailure,
+  isTransientFailure,
+  rejectAsUnreachable,
+} from '../../services/apiFailure';
 import { getCoverPhoto, getMediaUrl } from '../../utils/media';
 import { getThumbnailDirectory, getThumbnailPath } from '../persistence/storageKeys';
 import { selectIsOffline } from '../slices/connection';
@@ -46,19 +51,23 @@ export function startThumbnailCache(context: SyncContext): void {
   };
 
   const downloadThumbnail = async (mediaId: string): Promise<void> => {
-    const status = await files.download({
-      url: getMediaUrl(context.apiUrl, mediaId, 'thumbnail'),
-      headers: context.authorizationHeader,
-      path: getThumbnailPath(userId, mediaId),
-      signal,
-    });
+    const status = await files
+      .download({
+        url: getMediaUrl(context.apiUrl, mediaId, 'thumbnail'),
+        headers: context.authorizationHeader,
+        path: getThumbnailPath(userId, mediaId),
+        signal,
+      })
+      .catch(rejectAsUnreachable);
     if (status === 200) {
       dispatch(thumbnailsCached([mediaId]));
-    } else if (status === 404) {
-      refusedIds.add(mediaId);
-    } else {
-      throw new Error(`Thumbnail ${mediaId} was answered with status ${status}.`);
+      return;
     }
+    const failure = createResponseFailure(status, null);
+    if (isTransientFailure(failure)) {
+      throw failure;
+    }
+    refusedIds.add(mediaId);
   };
 
   const triggerUpdate = createWorker(async () => {

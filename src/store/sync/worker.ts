@@ -1,3 +1,5 @@
+import { reportBackgroundError } from './reportBackgroundError';
+
 const FIRST_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 
@@ -30,8 +32,10 @@ export function createWorker(task: Task, signal: AbortSignal): () => Promise<voi
     try {
       delayMs = await task();
       failureCount = 0;
-    } catch {
-      // A task records what the user must see in the store. Any other failure is retried.
+    } catch (error) {
+      if (!signal.aborted) {
+        reportBackgroundError(error);
+      }
       failureCount += 1;
       delayMs = getBackoffMs(failureCount);
     }

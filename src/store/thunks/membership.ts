@@ -1,25 +1,19 @@
 import { v4 as createUuid } from 'uuid';
 import type { Fleet, User } from '../../services/apiTypes';
 import { createEditDraft, type Draft } from '../drafts/draft';
-import { selectFind, selectFindOperations } from '../selectors/finds';
-import { selectPendingUploads } from '../selectors/syncStates';
+import { selectFind } from '../selectors/finds';
+import { selectUnsentFindIds } from '../selectors/syncStates';
 import { draftRemoved, draftStored, selectDrafts } from '../slices/drafts';
 import { selectFleetId } from '../slices/findCache';
 import { fleetLeft, fleetReceived, selectFleet } from '../slices/fleet';
 import { localMediaAdded, localMediaRemoved, selectLocalMediaById } from '../slices/localMedia';
 import { selectUser, userReceived } from '../slices/session';
-import { isContentOperation } from '../sync/operations';
 import type { AppThunk, RootState } from '../types';
 
 /** Returns a draft for each find with unsent content, preferring an edit that is in progress. */
 function collectUnsentWork(state: RootState): Draft[] {
   const editDrafts = selectDrafts(state).filter(draft => draft.original);
-  const unsentFindIds = new Set([
-    ...selectFindOperations(state)
-      .filter(isContentOperation)
-      .map(operation => operation.findId),
-    ...selectPendingUploads(state).map(upload => upload.find.id),
-  ]);
+  const unsentFindIds = selectUnsentFindIds(state);
   editDrafts.forEach(draft => unsentFindIds.delete(draft.id));
   const unsentFinds = [...unsentFindIds]
     .map(findId => selectFind(state, findId))

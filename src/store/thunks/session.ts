@@ -1,17 +1,29 @@
+import { isInternalError, isOutage, toApiFailure } from '../../services/apiFailure';
 import type { ThemePreference } from '../../services/apiTypes';
 import { createHttpClient } from '../../services/http';
 import { baseApi } from '../api/baseApi';
-import { listUserKeys, readAccountData } from '../persistence/readAccountData';
+import { readAccountData } from '../persistence/readAccountData';
+import { listKeys, removeKeys } from '../persistence/storageBatches';
 import {
   ACCOUNT_KEY,
   getThumbnailDirectory,
   getUserDirectory,
+  getUserKeyPrefix,
   THEME_KEY,
 } from '../persistence/storageKeys';
 import { accountDataRestored } from '../rootReducer';
 import { requireSession } from '../services';
 import { selectHasNetwork } from '../slices/connection';
-import { type Account, sessionEnded, sessionStarted, themeChanged } from '../slices/session';
+import { selectUnsentTheme } from '../slices/outbox';
+import {
+  type Account,
+  deletionUnconfirmedChanged,
+  selectIsDeletionUnconfirmed,
+  sessionEnded,
+  sessionStarted,
+  themeChanged,
+} from '../slices/session';
+import { reportBackgroundError } from '../sync/reportBackgroundError';
 import { startSessionRuntime } from '../sync/startSessionRuntime';
 import type { AppThunk } from '../types';
 import { applyUser } from './membership';
@@ -19,7 +31,10 @@ import { applyUser } from './membership';
 /** Stops the session's work and resets the store. The account's stored data stays. */
 function endSession({ hasExpired }: { hasExpired: boolean }): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    const session = requireSession(services);
+    const { session } = services;
+    if (!session) {
+      return;
+    }
     const { storage, files, imageCache } = services.adapters;
     const lastWrite = session.flushStorage();
     session.stop();
@@ -27,7 +42,8 @@ function endSession({ hasExpired }: { hasExpired: boolean }): AppThunk<Promise<v
     dispatch(sessionEnded({ hasExpired }));
     dispatch(baseApi.util.resetApiState());
     await Promise.all([
-      lastWrite.finally(() => storage.removeMany([ACCOUNT_KEY])),
+      // Full storage has been reported already, and must not leave the token on the phone.
+      Promise.allSettled([lastWrite]).then(() => storage.removeMany([ACCOUNT_KEY])),
       imageCache.clear(),
       // An expired session is usually resumed, and a satellite link makes thumbnails costly.
       !hasExpired && files.remove(getThumbnailDirectory(session.userId)),
@@ -35,14 +51,37 @@ function endSession({ hasExpired }: { hasExpired: boolean }): AppThunk<Promise<v
   };
 }
 
+/** Removes everything that the phone holds for an account that the server has deleted. */
+function eraseAccount(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { adapters: { storage, files } }) => {
+    await dispatch(endSession({ hasExpired: false }));
+    await removeKeys(storage, await listKeys(storage, getUserKeyPrefix(userId)));
+    await files.remove(getUserDirectory(userId));
+  };
+}
+
+/** After a deletion request that got no answer, a 401 means that the account is deleted. */
+function handleRefusedToken(userId: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(
+      selectIsDeletionUnconfirmed(getState())
+        ? eraseAccount(userId)
+        : endSession({ hasExpired: true }),
+    );
+}
+
 /** Restores the account's stored data and starts syncing it. */
 function openAccount(account: Account): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
-    dispatch(
-      accountDataRestored(await readAccountData(services.adapters.storage, account.user.id)),
-    );
+    const userId = account.user.id;
+    const accountData = await readAccountData(services.adapters.storage, userId);
+    // Two overlapping sign-ins must not leave two sets of workers.
+    dispatch(stopSession());
+    dispatch(accountDataRestored(accountData));
     services.session = dispatch(
-      startSessionRuntime(account, () => void dispatch(endSession({ hasExpired: true }))),
+      startSessionRuntime(account, () => {
+        dispatch(handleRefusedToken(userId)).catch(reportBackgroundError);
+      }),
     );
     dispatch(sessionStarted(account));
     dispatch(applyUser(account.user));
@@ -67,17 +106,17 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 /** Starts the session of an account that the server has just signed in. */
 export function signIn(account: Account): AppThunk<Promise<void>> {
-  return async dispatch => {
-    dispatch(themeChanged(account.user.theme));
+  return async (dispatch, getState) => {
     await dispatch(openAccount(account));
+    dispatch(themeChanged(selectUnsentTheme(getState()) ?? account.user.theme));
   };
 }
 
 /** Signs out at once, online or not, and keeps unsent work for the account. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, services) => {
-    if (selectHasNetwork(getState())) {
-      const http = createHttpClient(services.config.apiUrl, requireSession(services).token);
+  return async (dispatch, getState, { config, session }) => {
+    if (session && selectHasNetwork(getState())) {
+      const http = createHttpClient(config.apiUrl, session.token);
       // The phone discards the token either way, and the server expires an unused one.
       void Promise.allSettled([http.delete('/auth/session')]);
     }
@@ -87,16 +126,24 @@ export function signOut(): AppThunk<Promise<void>> {
 
 /** Deletes the account on the server, then everything that the phone holds for it. */
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, services) => {
-    const { http, userId } = requireSession(services);
-    const { storage, files } = services.adapters;
-    await http.delete('/me');
-    // A concurrent request may already have received the 401 that ends the session.
-    if (services.session) {
-      await dispatch(endSession({ hasExpired: false }));
+  return async (dispatch, getState, services) => {
+    const { token, userId, refresh } = requireSession(services);
+    const isRepeat = selectIsDeletionUnconfirmed(getState());
+    try {
+      // The session's own client would abort this request when a concurrent one gets its 401.
+      await createHttpClient(services.config.apiUrl, token).delete('/me');
+    } catch (error) {
+      const failure = toApiFailure(error);
+      if (!(isRepeat && failure.status === 401)) {
+        if (isOutage(failure) || isInternalError(failure)) {
+          dispatch(deletionUnconfirmedChanged(true));
+        }
+        // GET /me reveals whether the account and the session still exist.
+        void refresh();
+        throw error;
+      }
     }
-    await storage.removeMany(await listUserKeys(storage, userId));
-    await files.remove(getUserDirectory(userId));
+    await dispatch(eraseAccount(userId));
   };
 }
 
