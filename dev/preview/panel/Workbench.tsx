@@ -1,0 +1,65 @@
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { createRoot } from 'react-dom/client';
+import { getRootElement } from '../rootElement';
+import '../system/system.css';
+import { AiField } from './AiField';
+import { DeviceFields } from './DeviceFields';
+import { Inbox } from './Inbox';
+import { SelectField } from './SelectField';
+import './workbench.css';
+
+const SCREEN_SIZES = { standard: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+const SCREEN_LABELS = { standard: '390 × 844', small: '320 × 568' };
+/** The bezel and the page margin, above and below the screen together. */
+const FRAME_MARGIN_PIXELS = 56;
+
+function subscribeToResize(listener: () => void): () => void {
+  window.addEventListener('resize', listener);
+  return () => window.removeEventListener('resize', listener);
+}
+
+function Workbench(): ReactElement {
+  const [screenName, setScreenName] = useState<keyof typeof SCREEN_SIZES>('standard');
+  const [launchCount, setLaunchCount] = useState(0);
+  const windowHeight = useSyncExternalStore(subscribeToResize, () => window.innerHeight);
+  const size = SCREEN_SIZES[screenName];
+  const scale = Math.min(1, windowHeight / (size.height + FRAME_MARGIN_PIXELS));
+
+  return (
+    <main className="system-surface workbench">
+      <div className={`phone-frame ${screenName}`} style={{ scale }}>
+        <iframe key={launchCount} title="Quayside" src="/" {...size} />
+      </div>
+      <aside>
+        <h1>Quayside preview</h1>
+        <p>
+          Tap <strong>Continue with Apple</strong> and choose a test chef, or ask for a code with
+          any email address.
+        </p>
+        <section>
+          <h2>Phone</h2>
+          <DeviceFields />
+          <SelectField
+            label="Screen"
+            value={screenName}
+            labelsByValue={SCREEN_LABELS}
+            onChange={setScreenName}
+          />
+          <button onClick={() => setLaunchCount(launchCount + 1)}>Restart the app</button>
+        </section>
+        <section>
+          <h2>AI stand-in</h2>
+          <AiField />
+        </section>
+        <section>
+          <h2>Inbox</h2>
+          <Inbox />
+        </section>
+      </aside>
+    </main>
+  );
+}
+
+export function mountWorkbench(): void {
+  createRoot(getRootElement()).render(<Workbench />);
+}
