@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { FloatingPill } from '../../components/FloatingPill';
 import { IconButton } from '../../components/IconButton';
 import { MapOverlay } from '../../components/MapOverlay';
+import { useToastClearance } from '../../components/Toast';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { STREET_ZOOM } from './camera';
@@ -24,7 +25,7 @@ interface MapControlsProps {
 /** Everything that floats over the map between the search bar and the tab bar. */
 export function MapControls({ map, onFindPress }: MapControlsProps): ReactElement {
   const { openNewFind } = useOpenEditor();
-  const paddingBottom = useBottomClearance();
+  const paddingBottom = Math.max(useBottomClearance(), useToastClearance());
   const { filter, visible, selectedFind } = map;
   const filterSummary = describeSheetFilter(filter);
   const isEmpty = map.matchingCount === 0 && !selectedFind;
