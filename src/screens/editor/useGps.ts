@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { PositionResult } from '../../adapters/system';
+import { useLocateChef } from '../../hooks/useLocateChef';
 import { hasDraftChanges } from '../../store/drafts/draft';
 import { useAppDispatch } from '../../store/hooks';
-import { locateDraft } from '../../store/thunks/draftLocation';
+import { applyGpsFix } from '../../store/thunks/draftLocation';
 import { useDraftId, useDraftSelector } from './editorContext';
 
 export type GpsStatus = 'idle' | 'locating' | PositionResult['status'];
@@ -16,14 +17,23 @@ export interface Gps {
 export function useGps(): Gps {
   const dispatch = useAppDispatch();
   const draftId = useDraftId();
+  const { locateChef } = useLocateChef();
   const isNew = useDraftSelector(draft => !draft.location && !hasDraftChanges(draft));
   const [status, setStatus] = useState<GpsStatus>(isNew ? 'locating' : 'idle');
 
+  const locateDraft = useEffectEvent(async (): Promise<GpsStatus> => {
+    const fix = await locateChef();
+    if (fix.status === 'located') {
+      dispatch(applyGpsFix(draftId, fix.position, fix.accuracyMeters));
+    }
+    return fix.status;
+  });
+
   useEffect(() => {
     if (status === 'locating') {
-      dispatch(locateDraft(draftId)).then(setStatus, () => setStatus('unavailable'));
+      locateDraft().then(setStatus, () => setStatus('unavailable'));
     }
-  }, [dispatch, draftId, status]);
+  }, [status]);
 
   return { status, retry: () => setStatus('locating') };
 }

@@ -1,4 +1,3 @@
-import type { PositionResult } from '../../adapters/system';
 import type { Place } from '../../services/apiTypes';
 import { getCountryCurrency } from '../../utils/currencies';
 import type { Coordinates } from '../../utils/geo';
@@ -10,22 +9,14 @@ import { selectIsOffline } from '../slices/connection';
 import type { AppThunk } from '../types';
 import { updateDraft } from './drafts';
 
-/** A cold fix under a market roof can take this long. */
-const GPS_TIMEOUT_MS = 20_000;
-
-/** Gives the draft a fresh GPS fix, unless it has a location by the time the fix arrives. */
-export function locateDraft(draftId: string): AppThunk<Promise<PositionResult['status']>> {
-  return async (dispatch, _getState, { adapters: { permissions, geolocation } }) => {
-    if ((await permissions.request('location')) !== 'granted') {
-      return 'permission_denied';
-    }
-    const fix = await geolocation.getCurrentPosition(GPS_TIMEOUT_MS);
-    if (fix.status === 'located') {
-      const location = { ...fix.position, placeLabel: null, accuracyMeters: fix.accuracyMeters };
-      dispatch(updateDraft(draftId, draft => (draft.location ? draft : { ...draft, location })));
-    }
-    return fix.status;
-  };
+/** Does nothing if the chef has chosen a location by the time the fix arrives. */
+export function applyGpsFix(
+  draftId: string,
+  position: Coordinates,
+  accuracyMeters: number,
+): AppThunk {
+  const location = { ...position, placeLabel: null, accuracyMeters };
+  return updateDraft(draftId, draft => (draft.location ? draft : { ...draft, location }));
 }
 
 /** Resolves to null offline, on failure and far from any town. */

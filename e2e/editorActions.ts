@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+import type { Phone } from './support/Phone';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getInput(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function openEditor(page: Page) {
+  await getButton(page, 'New find').click();
+  await expect(page.getByRole('heading', { name: 'New find' })).toBeVisible();
+}
+
+export async function takePhoto(phone: Phone, sampleName: string) {
+  await getButton(phone.page, 'Take photo').click();
+  await phone.takePhoto(sampleName);
+}
+
+/** Taps "Analyse photo" and answers the one-time consent question. */
+export async function analyseWithConsent(page: Page) {
+  await getButton(page, 'Analyse photo').click();
+  await getButton(page, 'Allow').click();
+}
