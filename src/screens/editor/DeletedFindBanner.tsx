@@ -8,7 +8,7 @@ export function DeletedFindBanner(): ReactElement {
       icon={Trash}
       tone="warning"
       title="This find has been deleted"
-      message="Your text is still here, and you can keep it as a new find. Photos and videos already sent went with the find."
+      message="Your text is still here, and you can keep it as a new find. Its photos and videos were deleted with it."
     />
   );
 }

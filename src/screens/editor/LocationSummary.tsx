@@ -27,15 +27,13 @@ export function LocationSummary({ gpsStatus }: { gpsStatus: GpsStatus }): ReactE
   const summary = location
     ? joinParts(getLocationName(location), needsCheck ? 'where you are now' : audience)
     : MISSING_LOCATION_TEXT[gpsStatus].title;
+  const isMissing = !location && gpsStatus !== 'locating';
+  const actionLabel = isMissing ? 'Choose' : 'Change';
   const color = needsCheck ? 'warning' : 'textSecondary';
 
   return (
     <View className="flex-row items-center justify-center gap-1.5">
-      <Icon
-        icon={location || gpsStatus === 'locating' ? MapPin : MapPinOff}
-        size={14}
-        color={color}
-      />
+      <Icon icon={isMissing ? MapPinOff : MapPin} size={14} color={color} />
       <Typography
         variant="caption"
         color={color}
@@ -44,11 +42,11 @@ export function LocationSummary({ gpsStatus }: { gpsStatus: GpsStatus }): ReactE
       >
         {summary}
       </Typography>
-      {needsCheck && (
+      {(needsCheck || isMissing) && (
         <View className="-my-1.5 pl-1.5">
           <TextButton
-            label="Change"
-            accessibilityLabel="Change where the photo was taken"
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} where you found it`}
             onPress={() => navigation.navigate('LocationPicker', { draftId })}
           />
         </View>

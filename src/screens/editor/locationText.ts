@@ -5,12 +5,12 @@ import type { GpsStatus } from './useGps';
 /** Beyond this, a fix may be on the wrong street. */
 const MAX_PRECISE_ACCURACY_METERS = 100;
 
-const CHOOSE_HINT = 'Pick it on the map or search for it.';
+const CHOOSE_HINT = 'Use the map or search.';
 
 export const MISSING_LOCATION_TEXT: Record<GpsStatus, { title: string; detail: string }> = {
   idle: { title: 'No location yet', detail: CHOOSE_HINT },
   located: { title: 'No location yet', detail: CHOOSE_HINT },
-  locating: { title: 'Finding your position…', detail: 'Carry on while GPS gets a fix.' },
+  locating: { title: 'Finding your position…', detail: 'Carry on meanwhile.' },
   permission_denied: { title: 'Location access is off', detail: CHOOSE_HINT },
   timeout: { title: 'No GPS fix', detail: CHOOSE_HINT },
   unavailable: { title: 'No GPS fix', detail: CHOOSE_HINT },

@@ -35,7 +35,7 @@ export function AnalysisPanel({ media, analysis }: AnalysisPanelProps): ReactEle
         icon={Sparkles}
         tone="accent"
         title="Reading your photo…"
-        message="Carry on. Whatever you enter is kept."
+        message="Anything you enter is kept."
       />
     );
   }

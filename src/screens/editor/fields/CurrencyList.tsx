@@ -43,8 +43,8 @@ export function CurrencyList({
           <ListRow
             role="radio"
             aria-checked={code === selectedCode}
-            label={name}
-            description={joinParts(code, code === localCode && 'Local currency')}
+            label={joinParts(code, name)}
+            description={code === localCode ? 'Local currency' : undefined}
             accessory={code === selectedCode && <Icon icon={Check} color="primary" />}
             onPress={() => {
               Keyboard.dismiss();

@@ -79,7 +79,7 @@ export function MediaTile({
           role="button"
           aria-label="Cancel analysis"
           onPress={onCancelAnalysis}
-          className="absolute bottom-0 left-0 right-0 top-0 items-center justify-center bg-black/40 active:opacity-70"
+          className="absolute bottom-0 left-0 right-0 top-0 items-center justify-center bg-black/60 active:opacity-70"
         >
           <ActivityIndicator aria-hidden color={ON_SCRIM_COLOR} />
           <View className="absolute bottom-1.5">

@@ -10,7 +10,7 @@ import {
 } from '../../../store/thunks/draftMedia';
 import type { PickFailure } from './useMediaPicker';
 
-const TEXT_ONLY_MESSAGE = 'You can still log this find as text only.';
+const TEXT_ONLY_MESSAGE = 'You can still log it as text only.';
 
 function describeFailure(failure: PickFailure): { title: string; message: string } {
   const isGallery = failure.source === 'gallery';
