@@ -7,6 +7,9 @@ import {
 } from 'mediabunny';
 import sharp from 'sharp';
 
+// Video and HEIC processing forks a source file, which Node loads only with tsx.
+process.execArgv.push('--import', 'tsx');
+
 /** An ISO 6709 position, as phones write it into videos. */
 export const VIDEO_LOCATION = '+43.5813+007.1249/';
 

@@ -12,7 +12,6 @@ import {
 import { ApiError } from '../../common/api-error.js';
 import { MAX_VIDEO_DURATION_SEC } from '../media-limits.js';
 import type { ProcessedMedia } from './processed-media.js';
-import { assertCompleteMediaData } from './truncation.js';
 
 /** Copies only the picture and sound, which drops location tags and timed metadata tracks. */
 async function remuxWithoutMetadata(input: Input, outputPath: string): Promise<void> {
@@ -29,6 +28,7 @@ async function remuxWithoutMetadata(input: Input, outputPath: string): Promise<v
     showWarnings: false,
   });
   if (!conversion.utilizedTracks.some(track => track.isVideoTrack())) {
+    await conversion.cancel();
     throw new ApiError('file_type_unsupported', 'The video codec cannot be stored in MP4.');
   }
   await conversion.execute();
@@ -39,7 +39,6 @@ export async function processVideo(
   sourcePath: string,
   outputDirectory: string,
 ): Promise<ProcessedMedia> {
-  await assertCompleteMediaData(sourcePath);
   const input = new Input({ source: new FilePathSource(sourcePath), formats: [MP4, QTFF] });
   try {
     const track = await input.getPrimaryVideoTrack();
