@@ -1,15 +1,6 @@
 import { afterAll } from 'vitest';
-import { createTemporaryDatabase } from '../dev/databases.js';
-import { createDataSource } from '../src/database/data-source.js';
+import { createMigratedDatabase } from '../dev/migrated-database.js';
 import { useTestServer } from './test-server.js';
-
-export async function createMigratedDatabase() {
-  const database = await createTemporaryDatabase();
-  const dataSource = await createDataSource(database.url).initialize();
-  await dataSource.runMigrations();
-  await dataSource.destroy();
-  return database;
-}
 
 /** Like `useTestServer` with its own database, for jobs that act on every user's rows. */
 export function useIsolatedTestServer() {

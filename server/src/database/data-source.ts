@@ -20,12 +20,20 @@ import { Visit } from '../visits/visit.entity.js';
 import { SnakeCaseNamingStrategy } from './snake-case-naming.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+/** Frees a fleet's lock when an instance vanishes mid-transaction without closing its sockets. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createDataSource(databaseUrl: string): DataSource {
   return new DataSource({
     type: 'postgres',
     url: databaseUrl,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    extra: {
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
     uuidExtension: 'pgcrypto',
     // gen_random_uuid() is built into PostgreSQL 13 and later.
     installExtensions: false,

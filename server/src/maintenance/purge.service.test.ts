@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createUser } from '../../test-utils/accounts.js';
 import {
@@ -23,6 +24,7 @@ import { EmailCode } from '../auth/email-code.entity.js';
 import { Session } from '../auth/session.entity.js';
 import { RateLimitCounter } from '../common/rate-limit.entity.js';
 import { Find } from '../finds/find.entity.js';
+import { FileDeletion } from '../media/file-deletion.entity.js';
 import { MediaItem } from '../media/media-item.entity.js';
 import { purgeExpiredData } from './purge.service.js';
 
@@ -85,6 +87,15 @@ describe('deleted finds', () => {
     expect((await postFind(server, author, { id: find.id })).status).toBe(410);
     expect((await deleteFind(server, author, find)).status).toBe(204);
   });
+});
+
+it('empties a deletion queue that is longer than one batch', async () => {
+  const deletions = Array.from({ length: 250 }, () => ({ storageKey: randomUUID() }));
+  await getManager().insert(FileDeletion, deletions);
+
+  await runPurge();
+
+  expect(await getManager().count(FileDeletion)).toBe(0);
 });
 
 describe('upload fragments', () => {

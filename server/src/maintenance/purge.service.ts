@@ -52,5 +52,8 @@ export async function purgeExpiredData(dependencies: Dependencies): Promise<void
   }
   await purgeDeletedFinds(dataSource);
   await discardAbandonedUploads(dataSource);
-  await deleteQueuedFiles(dependencies);
+  let hasQueuedFiles = true;
+  while (hasQueuedFiles) {
+    hasQueuedFiles = await deleteQueuedFiles(dependencies);
+  }
 }

@@ -6,7 +6,7 @@ import { ApiError } from '../common/api-error.js';
 import { IS_VISIBLE_SQL } from '../finds/find-access.service.js';
 import { getFileKey } from './media-storage.js';
 import type { MediaKind, MediaVariant } from './media.schemas.js';
-import { awaitStorage, type ByteRange, type FileStorage } from './storage/file-storage.js';
+import { awaitStorage, type ByteRange, type MediaStorage } from './storage/file-storage.js';
 
 const CONTENT_TYPE_BY_KIND: Record<MediaKind, string> = { photo: 'image/jpeg', video: 'video/mp4' };
 const VARIANTS_BY_KIND: Record<MediaKind, MediaVariant[]> = {
@@ -44,7 +44,7 @@ export async function getMediaFile(
 
 /** Sends the file, or the one byte range that the request names. Other Range headers are ignored. */
 export async function sendMediaFile(
-  storage: FileStorage,
+  storage: MediaStorage,
   { key, contentType }: MediaFile,
   request: Request,
   response: Response,

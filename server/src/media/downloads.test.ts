@@ -1,11 +1,12 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { deleteFind } from '../../test-utils/finds.js';
-import { createVideo } from '../../test-utils/media-files.js';
+import { buildMediaItem, createFleetWithFind, deleteFind } from '../../test-utils/finds.js';
+import { createPhoto, createVideo } from '../../test-utils/media-files.js';
 import { useTestServer } from '../../test-utils/test-server.js';
 import {
   createPendingFind,
   createPublishedMedia,
   downloadMedia,
+  uploadFile,
 } from '../../test-utils/uploads.js';
 
 const server = useTestServer();
@@ -28,6 +29,15 @@ describe('a photo', () => {
     const response = await downloadMedia(server, author, item).expect(404);
 
     expect(response.headers['cache-control'] ?? '').not.toContain('immutable');
+  });
+
+  it('is served to its author only while the find is pending', async () => {
+    const media = [buildMediaItem(), buildMediaItem()];
+    const { author, member } = await createFleetWithFind(server, { media });
+    await uploadFile(server, author, media[0], await createPhoto());
+
+    expect((await downloadMedia(server, author, media[0])).status).toBe(200);
+    expect((await downloadMedia(server, member, media[0])).status).toBe(404);
   });
 
   it('is 404 once its find is deleted', async () => {

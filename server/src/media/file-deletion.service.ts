@@ -1,6 +1,8 @@
-import type { EntityManager } from 'typeorm';
+import { type EntityManager, In } from 'typeorm';
 import type { Dependencies } from '../dependencies.js';
 import { FileDeletion } from './file-deletion.entity.js';
+
+const DELETION_BATCH_SIZE = 100;
 
 /** Queues the files under `prefix`, in the transaction that stops referring to them. */
 export async function queueFileDeletion(manager: EntityManager, prefix: string): Promise<void> {
@@ -24,18 +26,23 @@ export async function queueFindFileDeletions(
 }
 
 /**
- * Deletes the queued files. A storage failure is logged and leaves the rest queued for the next
- * purge. Deletion is idempotent, so instances may run this at the same time.
+ * Deletes the most recently queued files and returns whether to call again for more. The batch
+ * is bounded so that a request can wait for it; the scheduled purge deletes the rest, and
+ * retries after a storage failure. Instances may run this at the same time.
  */
-export async function deleteQueuedFiles(dependencies: Dependencies): Promise<void> {
+export async function deleteQueuedFiles(dependencies: Dependencies): Promise<boolean> {
   const { dataSource, storage, logger } = dependencies;
-  for (const { storageKey } of await dataSource.manager.find(FileDeletion)) {
-    try {
-      await storage.deletePrefix(storageKey);
-    } catch (error) {
-      logger.error({ err: error, storageKey }, 'Deleting queued files failed');
-      return;
-    }
-    await dataSource.manager.delete(FileDeletion, { storageKey });
+  const deletions = await dataSource.manager.find(FileDeletion, {
+    order: { createdAt: 'DESC' },
+    take: DELETION_BATCH_SIZE,
+  });
+  const prefixes = deletions.map(deletion => deletion.storageKey);
+  try {
+    await Promise.all(prefixes.map(prefix => storage.deletePrefix(prefix)));
+  } catch (error) {
+    logger.error({ err: error }, 'Deleting queued files failed');
+    return false;
   }
+  await dataSource.manager.delete(FileDeletion, { storageKey: In(prefixes) });
+  return prefixes.length === DELETION_BATCH_SIZE;
 }

@@ -1,9 +1,9 @@
 import type { StorageSettings } from './storage.config.js';
 import { createDiskStorage } from './storage/disk-storage.js';
-import type { FileStorage } from './storage/file-storage.js';
+import type { MediaStorage } from './storage/file-storage.js';
 import { createS3Storage } from './storage/s3-storage.js';
 
-export type MediaStorage = FileStorage;
+export type { MediaStorage };
 
 export function createMediaStorage(settings: StorageSettings): MediaStorage {
   return settings.S3_BUCKET === undefined

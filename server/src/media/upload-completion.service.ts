@@ -13,7 +13,7 @@ import { MediaItem } from './media-item.entity.js';
 import { getFileKey, getFragmentPrefix } from './media-storage.js';
 import { processMedia } from './processing/process-media.js';
 import type { ProcessedMedia } from './processing/processed-media.js';
-import { awaitStorage, type FileStorage } from './storage/file-storage.js';
+import { awaitStorage, type MediaStorage } from './storage/file-storage.js';
 import { withTemporaryDirectory } from './temporary-directory.js';
 import { abandonUpload, loadOwnMediaItem } from './upload.service.js';
 
@@ -25,7 +25,7 @@ function isReceived(item: MediaItem): item is ReceivedItem {
 }
 
 async function concatenateFragments(
-  storage: FileStorage,
+  storage: MediaStorage,
   fragmentKeys: string[],
   outputPath: string,
 ): Promise<void> {
@@ -38,7 +38,7 @@ async function concatenateFragments(
   }
 }
 
-function storeProcessedFiles(storage: FileStorage, item: ReceivedItem): Promise<ProcessedMedia> {
+function storeProcessedFiles(storage: MediaStorage, item: ReceivedItem): Promise<ProcessedMedia> {
   return withTemporaryDirectory(async directory => {
     const sourcePath = path.join(directory, 'source');
     await concatenateFragments(storage, item.fragmentKeys, sourcePath);

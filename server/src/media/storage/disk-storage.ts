@@ -3,13 +3,13 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import type { FileStorage } from './file-storage.js';
+import type { MediaStorage } from './file-storage.js';
 
 function isMissingFileError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ENOENT';
 }
 
-export function createDiskStorage(directory: string): FileStorage {
+export function createDiskStorage(directory: string): MediaStorage {
   return {
     async write(key, sourcePath) {
       const targetPath = path.join(directory, key);

@@ -8,7 +8,7 @@ export interface ByteRange {
 }
 
 /** Immutable files under slash-separated keys. */
-export interface FileStorage {
+export interface MediaStorage {
   /** Stores a copy of the local file `sourcePath`. A reader sees all of it or none. */
   write: (key: string, sourcePath: string) => Promise<void>;
   read: (key: string, range?: ByteRange) => Promise<Readable>;

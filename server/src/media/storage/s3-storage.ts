@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import type { S3Settings } from '../storage.config.js';
-import type { FileStorage } from './file-storage.js';
+import type { MediaStorage } from './file-storage.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const IDLE_SOCKET_TIMEOUT_MS = 60_000;
@@ -34,7 +34,7 @@ function createClient(settings: S3Settings): S3 {
   });
 }
 
-export function createS3Storage(settings: S3Settings): FileStorage {
+export function createS3Storage(settings: S3Settings): MediaStorage {
   const client = createClient(settings);
   const Bucket = settings.S3_BUCKET;
   return {
