@@ -2,6 +2,8 @@ import axios from 'axios';
 import { useEffect, useState } from 'react';
 import { CONTROL_PATH } from './protocol';
 
+const INBOX_POLL_INTERVAL_MS = 1000;
+
 /** The client of server/dev/control-api.ts. The simulated network does not affect it. */
 export const controlApi = axios.create({ baseURL: CONTROL_PATH });
 
@@ -13,13 +15,19 @@ export interface InboxMessage {
   receivedAt: string;
 }
 
-/** Returns the messages that have arrived since the component mounted, newest first. */
-export function useIncomingMail(): InboxMessage[] {
+/** Returns the inbox, newest first. */
+export function useInbox(): InboxMessage[] {
   const [messages, setMessages] = useState<InboxMessage[]>([]);
   useEffect(() => {
-    const source = new EventSource(`${CONTROL_PATH}/inbox/events`);
-    source.onmessage = event => setMessages(previous => [JSON.parse(event.data), ...previous]);
-    return () => source.close();
+    const readInbox = (): Promise<void> =>
+      controlApi.get<InboxMessage[]>('/inbox').then(
+        ({ data }) => setMessages(data),
+        // The inbox lives in the server's memory, so a stopped server has none.
+        () => setMessages([]),
+      );
+    void readInbox();
+    const timer = setInterval(readInbox, INBOX_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, []);
   return messages;
 }

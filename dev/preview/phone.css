@@ -8,6 +8,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /*
  * env(safe-area-inset-*) is zero inside an iframe, so the workbench's insets are applied to the
  * element that react-native-safe-area-context measures.
@@ -22,7 +27,7 @@ textarea:focus {
   --inset-bottom: 0px;
 }
 
-@media (min-height: 700px) {
+@media (min-width: 360px) {
   .framed {
     --inset-top: 47px;
     --inset-bottom: 34px;

@@ -12,7 +12,7 @@ export function recordConsoleProblems(context: BrowserContext, problems: string[
       message.text().startsWith('Failed to load resource') &&
       message.location().url.includes(`${API_PATH}/`);
     if (['warning', 'error'].includes(message.type()) && !isFailedApiRequest) {
-      problems.push(message.text());
+      problems.push(`${message.text()} (${message.location().url})`);
     }
   });
 }

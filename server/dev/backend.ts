@@ -44,7 +44,7 @@ export async function startBackend(settings: Record<string, string | undefined>)
   const controlApi = createControlApi({ dependencies, inbox, identity, ai });
   const urls = {
     apiUrl: await listen(createApp(dependencies), config.PORT, config.HOST),
-    controlUrl: await listen(controlApi, 0, LOOPBACK_ADDRESS),
+    controlUrl: await listen(controlApi, Number(settings.CONTROL_PORT ?? 0), LOOPBACK_ADDRESS),
   };
   return { dependencies, urls };
 }

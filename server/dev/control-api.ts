@@ -15,7 +15,6 @@ import { SAMPLE_IMAGE_DIRECTORY, SAMPLE_IMAGE_NAMES } from './seed/sample-images
 import { seedFleet } from './seed/seed-fleet.js';
 import { TEST_CHEFS } from './seed/test-chefs.js';
 
-const INBOX_POLL_INTERVAL_MS = 200;
 const MAX_TOWN_COUNT = 40;
 
 const credentialRequestSchema = z.object({
@@ -30,21 +29,6 @@ interface StandIns {
   identity: IdentityStandIn;
   /** Null when the real service is used. */
   ai: AiStandIn | null;
-}
-
-/** Sends each message that arrives from now on as a server-sent event. */
-function streamInbox({ messages }: MailInbox): RequestHandler {
-  return (_request, response) => {
-    response.type('text/event-stream').write(': connected\n\n');
-    let sentCount = messages.length;
-    const timer = setInterval(() => {
-      for (const message of messages.toReversed().slice(sentCount)) {
-        response.write(`data: ${JSON.stringify(message)}\n\n`);
-      }
-      sentCount = messages.length;
-    }, INBOX_POLL_INTERVAL_MS);
-    response.once('close', () => clearInterval(timer));
-  };
 }
 
 function createAiRouter(ai: AiStandIn | null): Router {
@@ -91,7 +75,6 @@ export function createControlApi({ dependencies, inbox, identity, ai }: StandIns
   return express()
     .use(express.json())
     .get('/inbox', (_request, response) => response.json(inbox.messages))
-    .get('/inbox/events', streamInbox(inbox))
     .get('/test-chefs', (_request, response) => response.json(Object.values(TEST_CHEFS)))
     .post('/credentials', async (request, response) => {
       response.json(await identity.issueCredential(credentialRequestSchema.parse(request.body)));

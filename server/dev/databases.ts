@@ -2,10 +2,16 @@ import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
+const CONNECT_TIMEOUT_MS = 30_000;
+
 /** Returns `DATABASE_URL`, defaulting to the local server and the operating system's user. */
 export function getDevelopmentDatabaseUrl(): string {
   const username = encodeURIComponent(userInfo().username);
-  return process.env.DATABASE_URL || `postgres://${username}@127.0.0.1:5432/quayside_dev`;
+  const url = process.env.DATABASE_URL || `postgres://${username}@127.0.0.1:5432/quayside_dev`;
+  if (!URL.canParse(url) || !getDatabaseName(url)) {
+    throw new Error('DATABASE_URL must have the form postgres://user:password@host:5432/database.');
+  }
+  return url;
 }
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
@@ -18,13 +24,28 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-export async function queryMaintenanceDatabase(
+/** Connects to the `postgres` database on the server that `databaseUrl` names. */
+export async function connectToMaintenanceDatabase(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} as ${client.user} ` +
+        `(${error.message || error.code}): start it, or set DATABASE_URL to ` +
+        'postgres://user:password@host:5432/quayside_dev.',
+    );
+  });
+  return client;
+}
+
+async function queryMaintenanceDatabase(
   databaseUrl: string,
   sql: string,
   parameters: string[] = [],
 ): Promise<pg.QueryResult> {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
-  await client.connect();
+  const client = await connectToMaintenanceDatabase(databaseUrl);
   try {
     return await client.query(sql, parameters);
   } finally {

@@ -3,9 +3,10 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { readdir, readFile } from 'node:fs/promises';
-import pg from 'pg';
+import type pg from 'pg';
 import { exitWithError } from '../src/common/startup-failure.js';
 import {
+  connectToMaintenanceDatabase,
   createTemporaryDatabase,
   getDevelopmentDatabaseUrl,
   replaceDatabaseName,
@@ -49,8 +50,7 @@ async function updateTemplate(client: pg.Client): Promise<void> {
 }
 
 async function copyTemplate(): Promise<TemporaryDatabase> {
-  const client = new pg.Client(replaceDatabaseName(getDevelopmentDatabaseUrl(), 'postgres'));
-  await client.connect();
+  const client = await connectToMaintenanceDatabase(getDevelopmentDatabaseUrl());
   try {
     // Concurrent runs take turns. The lock ends with the connection.
     await client.query('SELECT pg_advisory_lock(hashtext($1))', [TEMPLATE_NAME]);

@@ -1,13 +1,8 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { controlApi, type InboxMessage, useIncomingMail } from '../controlApi';
+import type { ReactElement } from 'react';
+import { useInbox } from '../controlApi';
 
 export function Inbox(): ReactElement {
-  const [messages, setMessages] = useState<InboxMessage[]>([]);
-  const arrivalCount = useIncomingMail().length;
-
-  useEffect(() => {
-    void controlApi.get<InboxMessage[]>('/inbox').then(({ data }) => setMessages(data));
-  }, [arrivalCount]);
+  const messages = useInbox();
 
   if (messages.length === 0) {
     return <p>Sign-in codes and reports arrive here, for any address.</p>;

@@ -1,4 +1,4 @@
-import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { getRootElement } from '../rootElement';
 import '../system/system.css';
@@ -9,26 +9,16 @@ import { SelectField } from './SelectField';
 import './workbench.css';
 
 const SCREEN_SIZES = { standard: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
-const SCREEN_LABELS = { standard: '390 × 844', small: '320 × 568' };
-/** The bezel and the page margin, above and below the screen together. */
-const FRAME_MARGIN_PIXELS = 56;
-
-function subscribeToResize(listener: () => void): () => void {
-  window.addEventListener('resize', listener);
-  return () => window.removeEventListener('resize', listener);
-}
+const SCREEN_LABELS = { standard: 'Standard phone', small: 'Small phone' };
 
 function Workbench(): ReactElement {
   const [screenName, setScreenName] = useState<keyof typeof SCREEN_SIZES>('standard');
   const [launchCount, setLaunchCount] = useState(0);
-  const windowHeight = useSyncExternalStore(subscribeToResize, () => window.innerHeight);
-  const size = SCREEN_SIZES[screenName];
-  const scale = Math.min(1, windowHeight / (size.height + FRAME_MARGIN_PIXELS));
 
   return (
     <main className="system-surface workbench">
-      <div className={`phone-frame ${screenName}`} style={{ scale }}>
-        <iframe key={launchCount} title="Quayside" src="/" {...size} />
+      <div className={`phone-frame ${screenName}`}>
+        <iframe key={launchCount} title="Quayside" src="/" {...SCREEN_SIZES[screenName]} />
       </div>
       <aside>
         <h1>Quayside preview</h1>

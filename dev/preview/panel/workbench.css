@@ -78,6 +78,8 @@
 
   iframe {
     display: block;
+    /* Leaves room for the bezel and a margin. */
+    max-height: calc(100vh - 48px);
     border: 0;
     border-radius: 20px;
   }
