@@ -3,6 +3,8 @@ import { normalizeText } from './search';
 
 export interface LogbookEntry {
   find: Find;
+  /** The index of `find` in `Logbook.distinctFinds`. */
+  findIndex: number;
   /** The UTC timestamp of opening or logging the find, or the calendar date of `visit`. */
   date: string;
   visit: Visit | null;
@@ -41,16 +43,17 @@ export function createLogbook(
   const entries: LogbookEntries = { explored: [], finds: [], visits: [] };
   const distinctFinds: Find[] = [];
   for (const find of finds) {
+    const findIndex = distinctFinds.length;
     const lastOpenedAt = lastOpenedAtByFindId[find.id];
     const ownVisits = find.visits.filter(visit => visit.userId === userId);
     if (lastOpenedAt) {
-      entries.explored.push({ find, date: lastOpenedAt, visit: null });
+      entries.explored.push({ find, findIndex, date: lastOpenedAt, visit: null });
     }
     if (find.authorId === userId) {
-      entries.finds.push({ find, date: find.createdAt, visit: null });
+      entries.finds.push({ find, findIndex, date: find.createdAt, visit: null });
     }
     for (const visit of ownVisits) {
-      entries.visits.push({ find, date: visit.visitDate, visit });
+      entries.visits.push({ find, findIndex, date: visit.visitDate, visit });
     }
     if (lastOpenedAt || find.authorId === userId || ownVisits.length > 0) {
       distinctFinds.push(find);

@@ -16,6 +16,8 @@ export interface Passage {
   text: string;
 }
 
+type MatchSource = 'find' | 'visits' | null;
+
 const searchTextByVisit = new WeakMap<Visit, string>();
 
 function getVisitSearchText(visit: Visit): string {
@@ -35,8 +37,29 @@ export function warmSearchText(finds: Find[], userId: string): void {
   }
 }
 
+/** These loops run 10,000 times a keystroke without a JIT compiler, so they create no closures. */
 function hasOwnNoteWith(visits: Visit[], userId: string, word: string): boolean {
-  return visits.some(visit => visit.userId === userId && getVisitSearchText(visit).includes(word));
+  for (const visit of visits) {
+    if (visit.note && visit.userId === userId && getVisitSearchText(visit).includes(word)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Returns where `words` occur: all in the find's text, or some only in `visits`. Else null. */
+function locateWords(find: Find, visits: Visit[], userId: string, words: string[]): MatchSource {
+  const searchText = getFindSearchText(find);
+  let source: MatchSource = 'find';
+  for (const word of words) {
+    if (!searchText.includes(word)) {
+      if (!hasOwnNoteWith(visits, userId, word)) {
+        return null;
+      }
+      source = 'visits';
+    }
+  }
+  return source;
 }
 
 export function isFilterActive({ words, category }: LogbookFilter): boolean {
@@ -52,20 +75,18 @@ export function filterLogbook(logbook: Logbook, filter: LogbookFilter): LogbookE
   if (!isFilterActive(filter)) {
     return entries;
   }
-  // A find's text is scanned once, however many entries it has. The value is the words it lacks.
-  const noteWordsByFind = new Map<Find, string[]>();
-  for (const find of distinctFinds) {
-    if (filter.category === null || find.category === filter.category) {
-      const searchText = getFindSearchText(find);
-      const noteWords = filter.words.filter(word => !searchText.includes(word));
-      if (noteWords.every(word => hasOwnNoteWith(find.visits, userId, word))) {
-        noteWordsByFind.set(find, noteWords);
-      }
-    }
-  }
-  const isFindMatch = ({ find }: LogbookEntry): boolean => noteWordsByFind.has(find);
-  const isVisitMatch = ({ find, visit }: LogbookEntry): boolean | undefined =>
-    noteWordsByFind.get(find)?.every(word => visit && getVisitSearchText(visit).includes(word));
+  const { words, category } = filter;
+  // A find's text is scanned once, however many entries it has.
+  const sources = distinctFinds.map(find =>
+    category === null || find.category === category
+      ? locateWords(find, find.visits, userId, words)
+      : null,
+  );
+  const isFindMatch = ({ findIndex }: LogbookEntry): boolean => sources[findIndex] !== null;
+  const isVisitMatch = ({ find, findIndex, visit }: LogbookEntry): boolean =>
+    sources[findIndex] === 'visits' && visit
+      ? locateWords(find, [visit], userId, words) !== null
+      : sources[findIndex] === 'find';
   return {
     explored: entries.explored.filter(isFindMatch),
     finds: entries.finds.filter(isFindMatch),

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SavedSubstitutes } from '../../components/SavedSubstitutes';
+import { UnsentFindBanner } from '../../components/UnsentFindBanner';
 import type { Find } from '../../services/apiTypes';
 import { radius } from '../../theme/themes';
 import { DetailFooter } from './DetailFooter';
@@ -43,7 +45,9 @@ export function FindDetail({ find }: { find: Find }): ReactElement {
           style={{ marginTop: -radius.sheet }}
         >
           <FindSummary find={find} />
+          <UnsentFindBanner findId={find.id} />
           <FindNotes find={find} />
+          <SavedSubstitutes findId={find.id} />
           <LocationCard find={find} />
           <VisitsSection visits={find.visits} actions={visitActions} />
           <SupplierFinds find={find} />

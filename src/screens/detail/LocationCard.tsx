@@ -19,7 +19,7 @@ export function LocationCard({ find }: { find: Find }): ReactElement {
 
   return (
     <Card>
-      <View className="h-[120px] overflow-hidden">
+      <View className="h-[136px] overflow-hidden">
         <MapSnippet position={position} find={find} />
       </View>
       <View className="min-h-[60px] flex-row items-center gap-3 px-3.5 py-2.5">

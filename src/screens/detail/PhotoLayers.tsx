@@ -17,7 +17,7 @@ export function PhotoLayers({ mediaId, photo }: PhotoLayersProps): ReactElement 
     <>
       <MediaImage mediaId={mediaId} variant="thumbnail" />
       {problem ? (
-        <View className="absolute bottom-0 left-0 right-0 top-0 items-center justify-center px-5 pt-24">
+        <View className="absolute bottom-10 left-5 right-20 items-start">
           <Badge label={problem.label} icon={problem.icon} tint={mediaOverlay} />
         </View>
       ) : (

@@ -41,7 +41,10 @@ export function VisitsSection({ visits, actions }: VisitsSectionProps): ReactEle
         )}
       />
       {!actions.todaysVisit && (
-        <View className="items-start pt-2">
+        <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Typography variant="caption" color="textSecondary">
+            Came and couldn't find it?
+          </Typography>
           <Chip
             label="It wasn't there"
             icon={CircleOff}

@@ -12,8 +12,8 @@ import { LogbookSkeleton } from './LogbookSkeleton';
 import type { LogbookDownload } from './useLogbookDownload';
 
 const EMPTY_HINTS: Record<LogbookTab, string> = {
-  explored: 'Finds that you open on the map are kept here.',
-  finds: 'Finds that you log are kept here, with your drafts.',
+  explored: 'Every find that you open is kept here.',
+  finds: 'Your finds and drafts are kept here.',
   visits: 'Open a find and tap Confirm visit when you are at the stall.',
 };
 

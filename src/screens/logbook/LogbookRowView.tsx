@@ -24,7 +24,7 @@ export const LogbookRowView = memo(function LogbookRowView({
 
   if ('heading' in row) {
     return (
-      <View className="pt-3.5">
+      <View className="pt-3">
         <SectionLabel>{row.heading}</SectionLabel>
       </View>
     );

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -15,6 +15,10 @@ import { NoMatches } from './NoMatches';
 import { TAB_LABELS, TABS } from './tabs';
 import { useLogbook } from './useLogbook';
 
+const SEARCH_LABEL = 'Search ingredient, supplier or notes';
+/** In points at the normal font scale. */
+const ROOMY_WINDOW = { width: 375, height: 640 };
+
 export function LogbookScreen({
   navigation,
   route,
@@ -25,17 +29,22 @@ export function LogbookScreen({
   const [scrollPositions] = useState(() => new Map<LogbookTab, ScrollPosition>());
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const { width, height, fontScale } = useWindowDimensions();
+  const isShortOfRoom =
+    isKeyboardVisible || (logbook.query !== '' && height / fontScale < ROOMY_WINDOW.height);
   const isComplete = download.status === 'complete';
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="gap-3 px-5 pt-3">
-        {/* The title gives way to the results while the keyboard covers half of the screen. */}
-        {!isKeyboardVisible && (
+        {!isShortOfRoom && (
           <LogbookTitle subtitle={isComplete ? logbook.totals : 'Not fully downloaded yet'} />
         )}
         <SearchField
-          placeholder="Search ingredient, supplier or notes"
+          aria-label={SEARCH_LABEL}
+          placeholder={
+            width / fontScale < ROOMY_WINDOW.width ? 'Search your logbook' : SEARCH_LABEL
+          }
           value={logbook.query}
           onChangeText={logbook.setQuery}
         />
@@ -62,13 +71,13 @@ export function LogbookScreen({
         scrollPositions={scrollPositions}
         download={download}
         header={
-          <View className="pt-0.5">
+          <View className="pt-1">
             {isComplete && <OfflineBanner message="Search, notes and export all still work." />}
           </View>
         }
         emptyState={
           matchCounts && isComplete ? (
-            <NoMatches tab={tab} matchCounts={matchCounts} onClear={logbook.clearFilter} />
+            <NoMatches matchCounts={matchCounts} onClear={logbook.clearFilter} />
           ) : (
             <LogbookPlaceholder tab={tab} download={download} />
           )

@@ -36,7 +36,8 @@ function DateColumn({ visitDate }: Pick<Visit, 'visitDate'>): ReactElement {
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="text-center"
       >
-        {format(date, isThisYear(date) ? 'MMM' : 'MMM\nyyyy')}
+        {format(date, 'MMM')}
+        {!isThisYear(date) && `\n${date.getFullYear()}`}
       </Typography>
     </View>
   );

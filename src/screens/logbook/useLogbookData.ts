@@ -11,7 +11,7 @@ import { createLogbook, type Logbook } from '../../utils/logbook';
 import { warmSearchText } from '../../utils/logbookSearch';
 
 /** About 5 ms of work without a JIT compiler, which fits in a frame. */
-const WARM_UP_SLICE_SIZE = 100;
+const WARM_UP_SLICE_SIZE = 250;
 
 function isAlwaysEqual(): boolean {
   return true;
