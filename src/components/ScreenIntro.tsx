@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ScreenTitle } from './ScreenTitle';
 import { Typography } from './Typography';
-
-/** A longer title, such as one with a fleet's name in it, would fill a small screen. */
-const DISPLAY_TITLE_MAX_LENGTH = 32;
 
 interface ScreenIntroProps {
   illustration: ReactElement;
@@ -16,13 +14,7 @@ export function ScreenIntro({ illustration, title, message }: ScreenIntroProps):
   return (
     <View className="items-center gap-2 pb-1">
       <View className="pb-3">{illustration}</View>
-      <Typography
-        role="heading"
-        variant={title.length > DISPLAY_TITLE_MAX_LENGTH ? 'title' : 'display'}
-        className="max-w-full text-center"
-      >
-        {title}
-      </Typography>
+      <ScreenTitle className="max-w-full text-center">{title}</ScreenTitle>
       <Typography color="textSecondary" className="max-w-full text-center">
         {message}
       </Typography>

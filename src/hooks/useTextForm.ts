@@ -10,7 +10,7 @@ export interface TextFormOptions {
   messageOverrides?: MessageOverrides;
 }
 
-interface TextForm {
+export interface TextForm {
   fieldProps: { value: string; onChangeText: (value: string) => void; error: string | undefined };
   submit: () => void;
   isPending: boolean;

@@ -22,6 +22,7 @@ import { FindSubstitutesScreen } from '../screens/substitutes/FindSubstitutesScr
 import { UploadsScreen } from '../screens/uploads/UploadsScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsRestored, selectUser } from '../store/slices/session';
+import { selectIsFleetNew } from '../store/thunks/fleetActions';
 import { restoreSession } from '../store/thunks/session';
 import type { RootState } from '../store/types';
 import { useTheme } from '../theme/ThemeProvider';
@@ -39,10 +40,10 @@ const SCREENS_BY_STAGE = {
   ),
   withoutName: <Stack.Screen name="DisplayName" component={DisplayNameScreen} />,
   withoutFleet: <Stack.Screen name="FleetSetup" component={FleetSetupScreen} />,
+  withNewFleet: <Stack.Screen name="FleetCreated" component={FleetCreatedScreen} />,
   member: (
     <>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="FleetCreated" component={FleetCreatedScreen} />
       <Stack.Screen name="FindEditor" component={FindEditorScreen} />
       <Stack.Screen name="LocationPicker" component={LocationPickerScreen} />
       <Stack.Screen name="FindDetail" component={FindDetailScreen} />
@@ -66,7 +67,10 @@ function selectStage(state: RootState): keyof typeof SCREENS_BY_STAGE {
   if (!user.isProfileComplete) {
     return 'withoutName';
   }
-  return user.fleetId ? 'member' : 'withoutFleet';
+  if (!user.fleetId) {
+    return 'withoutFleet';
+  }
+  return selectIsFleetNew(state) ? 'withNewFleet' : 'member';
 }
 
 function useNavigationTheme(): Theme {

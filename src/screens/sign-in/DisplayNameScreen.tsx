@@ -26,7 +26,7 @@ export function DisplayNameScreen(): ReactElement {
         <ScreenIntro
           illustration={<IconCircle icon={ChefHat} />}
           title="Welcome aboard"
-          message="Your fleet sees your name on your finds and visits."
+          message="What should we call you? Your fleet sees this name on your finds and visits."
         />
       </View>
       <TextField

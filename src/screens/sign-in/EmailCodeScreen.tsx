@@ -17,7 +17,6 @@ export function EmailCodeScreen({
 }: NativeStackScreenProps<RootStackParamList, 'EmailCode'>): ReactElement {
   const { email } = route.params;
   const form = useEmailCode(email);
-  const isResendDelayed = form.resendDelaySeconds > 0;
 
   return (
     <Screen
@@ -35,21 +34,27 @@ export function EmailCodeScreen({
         <Typography role="heading" variant="display">
           Check your email
         </Typography>
-        <Typography color="textSecondary">
-          We sent a code to <Typography variant="button">{email}</Typography>
-        </Typography>
         <View className="items-start">
+          <Typography color="textSecondary">We sent a code to</Typography>
+          <Typography variant="button" className="max-w-full">
+            {email}
+          </Typography>
           <TextButton label="Change address" onPress={navigation.goBack} />
         </View>
       </View>
       <CodeField code={form.code} onChangeText={form.changeCode} error={form.errorMessage} />
-      <Button
-        label={isResendDelayed ? `Resend code in ${form.resendDelaySeconds} s` : 'Resend code'}
-        variant="outline"
-        onPress={form.resend}
-        isDisabled={isResendDelayed}
-        isLoading={form.isResending}
-      />
+      {form.resendDelaySeconds > 0 ? (
+        <Typography variant="label" color="textSecondary" className="py-4 text-center">
+          Resend code in {form.resendDelaySeconds} s
+        </Typography>
+      ) : (
+        <Button
+          label="Resend code"
+          variant="outline"
+          onPress={form.resend}
+          isLoading={form.isResending}
+        />
+      )}
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function SignInScreen(): ReactElement {
     >
       <View className="grow justify-end" style={{ paddingTop: insets.top }}>
         <Collage />
-        <View className="-mb-4 px-5 pt-16">
+        <View className="-mb-4 px-5 pt-10">
           <AppMark size={60} />
         </View>
       </View>

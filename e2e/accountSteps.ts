@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name }).click();
+}
+
+/** Scopes the button to one sheet, since the screen below often has another of that name. */
+export async function pressInSheet(page: Page, title: string, name: string) {
+  await page.getByRole('dialog', { name: title }).getByRole('button', { name }).click();
+}
+
+export async function requestEmailCode(page: Page, address: string) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(address);
+  await pressButton(page, 'Email me a code');
+}
+
+export async function submitInviteCode(page: Page, inviteCode: string) {
+  await page.getByRole('textbox', { name: 'Invite code' }).fill(inviteCode);
+  await pressInSheet(page, 'Enter your invite code', 'Join fleet');
+}
+
+export async function submitFleetName(page: Page, name: string) {
+  await page.getByRole('textbox', { name: 'Fleet name' }).fill(name);
+  await pressInSheet(page, 'Name your fleet', 'Create fleet');
+}
+
+export async function openSettings(page: Page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+}
+
+export async function openFleetSettings(page: Page) {
+  await openSettings(page);
+  await pressButton(page, /\d chefs?/);
+}
