@@ -6,7 +6,7 @@ import { Typography } from './Typography';
 
 interface EmptyStateProps {
   /** An `IconCircle` or a `CategoryFan`. */
-  illustration: ReactElement;
+  illustration?: ReactElement;
   title: string;
   message: string;
   action?: { label: string; onPress: () => void; icon?: LucideIcon; variant?: ButtonVariant };
@@ -21,7 +21,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View className="items-center gap-2 p-6">
-      <View className="pb-2">{illustration}</View>
+      {illustration && <View className="pb-2">{illustration}</View>}
       <Typography role="heading" variant="title" className="text-center">
         {title}
       </Typography>

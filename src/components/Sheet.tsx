@@ -5,13 +5,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { SHORT_SPRING } from '../theme/motion';
 import { SheetHeader } from './SheetHeader';
+import { useSheetModal } from './useSheetModal';
 
 const MIN_TOP_GAP = 16;
 const MIN_BOTTOM_PADDING = 20;
@@ -21,6 +22,8 @@ interface SheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet, and not when `isOpen` turns false. */
   onClose: () => void;
+  /** Called when the sheet has finished sliding in. */
+  onOpened?: () => void;
   title: string;
   /** Fills the screen and leaves padding and scrolling to `children`, for a long list. */
   isFullHeight?: boolean;
@@ -47,35 +50,18 @@ function Handle(): ReactElement {
 export function Sheet({
   isOpen,
   onClose,
+  onOpened,
   title,
   isFullHeight = false,
   children,
 }: SheetProps): ReactElement {
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const modalProps = useSheetModal(isOpen, onClose, onOpened);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
   const topInset = insets.top + MIN_TOP_GAP;
 
-  useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      modalRef.current?.present();
-    } else if (isPresentedRef.current) {
-      modalRef.current?.dismiss();
-    }
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
-
   useHardwareBack(isOpen, onClose);
-
-  const handleDismiss = (): void => {
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      onClose();
-    }
-  };
 
   const dialog = (
     <View
@@ -95,7 +81,7 @@ export function Sheet({
 
   return (
     <BottomSheetModal
-      ref={modalRef}
+      {...modalProps}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
@@ -109,7 +95,6 @@ export function Sheet({
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onDismiss={handleDismiss}
     >
       {isFullHeight ? (
         dialog

@@ -38,6 +38,12 @@ export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
 
+const DismissToastContext = createContext<() => void>(() => undefined);
+
+export function useDismissToast(): () => void {
+  return useContext(DismissToastContext);
+}
+
 const ToastClearanceContext = createContext(0);
 
 /** Returns the distance from the window's bottom to the top of the toast, or 0 without one. */
@@ -55,6 +61,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     AccessibilityInfo.announceForAccessibility(content.message);
   }, []);
 
+  const dismissToast = useCallback(() => setToast(null), []);
+
   useEffect(() => {
     if (!toast) {
       return undefined;
@@ -68,9 +76,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext.Provider value={showToast}>
-      <ToastClearanceContext.Provider value={toast ? bottom + toastHeight : 0}>
-        {children}
-      </ToastClearanceContext.Provider>
+      <DismissToastContext.Provider value={dismissToast}>
+        <ToastClearanceContext.Provider value={toast ? bottom + toastHeight : 0}>
+          {children}
+        </ToastClearanceContext.Provider>
+      </DismissToastContext.Provider>
       {toast && (
         <Animated.View
           key={toast.message}
