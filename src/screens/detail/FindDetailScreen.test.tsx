@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { deleteFindRecord } from '../../../dev/fake-api/database';
 import { ANTIBES, buildMediaItem, buildVisit } from '../../../test-utils/factories';
@@ -7,6 +8,7 @@ import type { Find } from '../../services/apiTypes';
 import { selectOperations } from '../../store/slices/outbox';
 import { preferencesChanged } from '../../store/slices/preferences';
 import { refreshAccount } from '../../store/thunks/session';
+import { formatLocalTimestamp } from '../../utils/dates';
 
 async function openFind(getFields: (userId: string) => Partial<Find> = () => ({})) {
   const scenario = await createScenario();
@@ -50,6 +52,15 @@ describe('the find', () => {
     await pressButton('Directions');
 
     expect(scenario.device.adapters.sharing.openDirections).toHaveBeenCalledWith(ANTIBES);
+  });
+
+  it("offers Report, and neither Edit nor Delete, for another chef's", async () => {
+    await openFind(() => ({ authorId: randomUUID() }));
+
+    await pressButton('More actions');
+
+    expect(await screen.findByRole('button', { name: 'Report' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Edit|Delete)$/ })).toBeNull();
   });
 
   it('says so when it is deleted while open', async () => {
@@ -145,6 +156,26 @@ describe('visits', () => {
     await pressButton('Keep editing');
 
     expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
+
+  it("saves a typed note on another phone's visit when that one came first", async () => {
+    const { scenario, find } = await openFind();
+    scenario.device.setConnected(false);
+    await pressButton('Confirm visit');
+    await pressButton('Add a note');
+    await typeNote('Landed at six.');
+    const visitedAt = formatLocalTimestamp(new Date());
+    const firstVisit = buildVisit({ findId: find.id, userId: scenario.user.id, visitedAt });
+    scenario.changeFind(find, { visits: [firstVisit] });
+
+    scenario.device.setConnected(true);
+    await screen.findByText('Already confirmed today', { includeHiddenElements: true });
+    await scenario.waitUntilIdle();
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(find.visits).toMatchObject([{ id: firstVisit.id, note: 'Landed at six.' }]),
+    );
   });
 
   it('removes a visit', async () => {

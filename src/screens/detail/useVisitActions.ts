@@ -33,9 +33,16 @@ export function useVisitActions(find: Find): VisitActions {
   const reportFailure = useFailureToast();
   // A date and not an id: when another phone confirmed first, its visit replaces this phone's.
   const [editedDate, setEditedDate] = useState<string | null>(null);
+  const [editedVisit, setEditedVisit] = useState<Visit>();
 
   const getOwnVisit = (visitDate: string | null): Visit | undefined =>
     find.visits.find(visit => visit.userId === userId && visit.visitDate === visitDate);
+
+  // The sheet stays open, with its text, between the refusal of one and the arrival of the other.
+  const latestVisit = getOwnVisit(editedDate);
+  if (latestVisit && latestVisit !== editedVisit) {
+    setEditedVisit(latestVisit);
+  }
 
   const recordVisit = async (outcome: Visit['outcome']): Promise<void> => {
     const today = formatLocalDate(new Date());
@@ -59,9 +66,12 @@ export function useVisitActions(find: Find): VisitActions {
 
   return {
     todaysVisit: getOwnVisit(formatLocalDate(new Date())),
-    editedVisit: getOwnVisit(editedDate),
+    editedVisit,
     record: outcome => reportFailure(recordVisit(outcome), STORAGE_FAILURE_MESSAGE),
     edit: setEditedDate,
-    stopEditing: () => setEditedDate(null),
+    stopEditing: () => {
+      setEditedDate(null);
+      setEditedVisit(undefined);
+    },
   };
 }
