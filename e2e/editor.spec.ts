@@ -1,4 +1,11 @@
-import { analyseWithConsent, getButton, getInput, openEditor, takePhoto } from './editorActions';
+import {
+  analyseWithConsent,
+  getButton,
+  getInput,
+  openEditor,
+  pressSheetButton,
+  takePhoto,
+} from './editorActions';
 import { expect, test } from './support/fixtures';
 
 test('fills ingredient, category and notes from a photo of lemons, and keeps them editable', async ({
@@ -38,7 +45,7 @@ test('logs a photo find in four taps once consent is given', async ({ page, phon
   await analyseWithConsent(page);
   await expect(page.getByRole('dialog')).toBeHidden();
   await getButton(page, 'Close').click();
-  await getButton(page, 'Discard').click();
+  await pressSheetButton(page, 'Discard');
 
   await getButton(page, 'New find').click();
   await takePhoto(phone, 'lemons');
@@ -86,7 +93,7 @@ test('analyses later a photo-only draft that survived a kill with the camera ope
   await openEditor(page);
   await takePhoto(phone, 'lemons');
   await getButton(page, /^Add a photo or video/).click();
-  await getButton(page, 'Take photo').click();
+  await pressSheetButton(page, 'Take photo');
   await expect(page.getByRole('dialog', { name: 'Camera' })).toBeVisible();
 
   await phone.restart();

@@ -9,6 +9,13 @@ export function getInput(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+/** Waits for the sheet to slide in, as a chef has to. */
+export async function pressSheetButton(page: Page, name: string) {
+  const button = page.getByRole('dialog').getByRole('button', { name, exact: true });
+  await expect(button).toBeInViewport();
+  await button.click();
+}
+
 export async function openEditor(page: Page) {
   await getButton(page, 'New find').click();
   await expect(page.getByRole('heading', { name: 'New find' })).toBeVisible();
@@ -22,5 +29,5 @@ export async function takePhoto(phone: Phone, sampleName: string) {
 /** Taps "Analyse photo" and answers the one-time consent question. */
 export async function analyseWithConsent(page: Page) {
   await getButton(page, 'Analyse photo').click();
-  await getButton(page, 'Allow').click();
+  await pressSheetButton(page, 'Allow');
 }

@@ -1,4 +1,11 @@
-import { analyseWithConsent, getButton, getInput, openEditor, takePhoto } from '../editorActions';
+import {
+  analyseWithConsent,
+  getButton,
+  getInput,
+  openEditor,
+  pressSheetButton,
+  takePhoto,
+} from '../editorActions';
 import { expect, test } from '../support/screenshotFixtures';
 
 const ANALYSIS_ROUTE = '**/api/photo-analyses';
@@ -47,13 +54,16 @@ test('photo find', async ({ page, phone, seededFleet, capture }) => {
   await capture('photos');
 
   await getButton(page, 'Analyse photo').click();
-  await capture('consent', { withSmallScreen: true });
+  await capture('consent');
   await getButton(page, 'Allow').click();
   await expect(page.getByText('Filled in from your photo')).toBeVisible();
   await capture('analysed', { withSmallScreen: true });
 
   await getButton(page, 'Open photo 2').click();
   await capture('photo-actions');
+  await pressSheetButton(page, 'Remove');
+  await expect(page.getByText('Photo removed')).toBeVisible();
+  await capture('photo-removed');
 });
 
 test('analysis in progress, refused and limited', async ({
@@ -96,6 +106,22 @@ test('suggestions beside the chef’s own entries', async ({ page, phone, chef, 
   await capture('offered', { withSmallScreen: true });
 });
 
+test('consent on a small screen', async ({ page, phone, chef, capture }) => {
+  await phone.setScreen('small');
+  await phone.open(chef);
+  await openEditor(page);
+  await takePhoto(phone, 'lemons');
+  await getButton(page, 'Analyse photo').click();
+  await capture('consent-small');
+});
+
+test('waiting for GPS', async ({ page, phone, chef, capture }) => {
+  await phone.open(chef, { position: null });
+  await openEditor(page);
+  await getButton(page, 'Log find').click();
+  await capture('no-fix');
+});
+
 test('offline with six photos', async ({ page, phone, chef, capture }) => {
   await phone.open(chef);
   await phone.setDevice({ network: 'airplane' });
@@ -124,7 +150,7 @@ test('editing a find that is then deleted', async ({ page, phone, chef, capture 
   await getButton(page, 'Menton lemons, Produce').click();
   await getButton(page, 'Open Menton lemons').click();
   await getButton(page, /^More/).click();
-  await getButton(page, /^Edit/).click();
+  await pressSheetButton(page, 'Edit');
   await expect(getButton(page, 'Save changes')).toBeVisible();
   await capture('edit');
 

@@ -31,5 +31,6 @@ export function describeLocationSource({ accuracyMeters }: DraftLocation): strin
 
 /** Returns whether a gallery item is about to be pinned at the chef's present position. */
 export function isGalleryItemAtGpsFix(draft: Draft, gpsStatus: GpsStatus): boolean {
-  return gpsStatus === 'located' && isGpsFix(draft.location) && draft.galleryMediaIds.length > 0;
+  const hasGalleryItem = draft.media.some(({ id }) => draft.galleryMediaIds.includes(id));
+  return gpsStatus === 'located' && isGpsFix(draft.location) && hasGalleryItem;
 }

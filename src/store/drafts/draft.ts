@@ -62,6 +62,8 @@ export interface Draft {
   media: NewMediaItem[];
   /** The items picked from the gallery, which may have been taken somewhere else. */
   galleryMediaIds: string[];
+  /** The item that Undo puts back. */
+  removedMedia: { item: NewMediaItem; index: number } | null;
   analysis: DraftAnalysis | null;
   /** True when the edited find already holds a suggestion. */
   aiAssisted: boolean;
@@ -92,6 +94,7 @@ export function createNewDraft(findId: string, prefill = EMPTY_PREFILL): Draft {
     localCurrency: null,
     media: [],
     galleryMediaIds: [],
+    removedMedia: null,
     analysis: null,
     aiAssisted: false,
     prefill,
@@ -126,6 +129,11 @@ export function createEditDraft(findId: string, content: FindContent): Draft {
 
 export function getDraftCurrency({ fields, localCurrency }: Draft): string | null {
   return fields.priceCurrency ?? localCurrency;
+}
+
+/** Returns whether the draft shows the media item `mediaId`, or can still put it back. */
+export function referencesMedia({ media, removedMedia }: Draft, mediaId: string): boolean {
+  return removedMedia?.item.id === mediaId || media.some(item => item.id === mediaId);
 }
 
 export function isGpsFix(location: DraftLocation | null): boolean {

@@ -3,7 +3,13 @@ import { restartStore, startStore } from '../../../test-utils/startStore';
 import type { AppStore } from '../createAppStore';
 import { editFields } from '../drafts/suggestions';
 import { selectDraft } from '../slices/drafts';
-import { attachMedia, pickMedia, removeDraftMedia, setDraftCover } from './draftMedia';
+import {
+  attachMedia,
+  pickMedia,
+  removeDraftMedia,
+  restoreDraftMedia,
+  setDraftCover,
+} from './draftMedia';
 import { discardDraft, startNewDraft, updateDraft } from './drafts';
 
 let scenario: Scenario;
@@ -95,13 +101,26 @@ it('moves the new cover to the front', async () => {
   expect(getMediaIds()).toEqual([third, first, second]);
 });
 
-it('deletes the file of a removed item', async () => {
-  await attachPhotos(2);
+it('puts a removed item back at its index, with its file', async () => {
+  await attachPhotos(3);
+  const mediaIds = getMediaIds();
+  store.dispatch(removeDraftMedia(draftId, mediaIds[1] ?? ''));
+  await scenario.waitUntilIdle();
 
+  store.dispatch(restoreDraftMedia(draftId));
+
+  expect(getMediaIds()).toEqual(mediaIds);
+  expect(scenario.device.files.documents.size).toBe(3);
+});
+
+it('deletes the files of a discarded draft, removed items included', async () => {
+  await attachPhotos(2);
   store.dispatch(removeDraftMedia(draftId, getMediaIds()[0] ?? ''));
 
+  store.dispatch(discardDraft(draftId));
+
   await scenario.waitUntilIdle();
-  expect(scenario.device.files.documents.size).toBe(1);
+  expect(scenario.device.files.documents.size).toBe(0);
 });
 
 it('leaves no file when the draft is discarded during the import', async () => {

@@ -118,11 +118,29 @@ export function attachMedia(
 }
 
 export function removeDraftMedia(draftId: string, mediaId: string): AppThunk {
-  return updateDraft(draftId, draft => ({
-    ...draft,
-    media: draft.media.filter(item => item.id !== mediaId),
-    galleryMediaIds: draft.galleryMediaIds.filter(id => id !== mediaId),
-  }));
+  return updateDraft(draftId, draft => {
+    const index = draft.media.findIndex(({ id }) => id === mediaId);
+    const item = draft.media[index];
+    return item
+      ? {
+          ...draft,
+          media: draft.media.filter(other => other !== item),
+          removedMedia: { item, index },
+        }
+      : draft;
+  });
+}
+
+/** Puts the last removed item back at its index, unless another has taken its slot. */
+export function restoreDraftMedia(draftId: string): AppThunk {
+  return updateDraft(draftId, draft => {
+    if (!draft.removedMedia || draft.media.length >= MAX_MEDIA_COUNT) {
+      return draft;
+    }
+    const { item, index } = draft.removedMedia;
+    const media = [...draft.media.slice(0, index), item, ...draft.media.slice(index)];
+    return { ...draft, media, removedMedia: null };
+  });
 }
 
 export function setDraftCover(draftId: string, mediaId: string): AppThunk {

@@ -1,12 +1,9 @@
 import Tag from 'lucide-react-native/icons/tag';
-import clsx from 'clsx';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { Field } from '../../../components/Field';
-import { Icon } from '../../../components/Icon';
-import { ThemedTextInput } from '../../../components/ThemedTextInput';
+import { TextField } from '../../../components/TextField';
 import { Typography } from '../../../components/Typography';
 import type { PriceUnit } from '../../../services/apiTypes';
 import type { Draft } from '../../../store/drafts/draft';
@@ -49,39 +46,30 @@ export function PriceField(): ReactElement {
   // "1 5" is only invalid until it becomes "1 500", so the error waits for the chef to finish.
   const error = useFieldError('price', !isFocused);
   const suggestedMark = useSuggestedMark('price');
-  const restingBorder = isFocused ? 'border-primary' : 'border-border';
 
   return (
     <View className="gap-1.5">
-      <Field label="Price" labelAccessory={suggestedMark} error={error}>
-        <View className="flex-row gap-2">
-          <View
-            className={clsx(
-              'flex-1 flex-row items-center gap-2.5 rounded-input border bg-surface px-4',
-              error ? 'border-danger' : restingBorder,
-            )}
-          >
-            <Icon icon={Tag} color="textSecondary" />
-            <ThemedTextInput
-              aria-label="Price amount"
-              placeholder="Optional"
-              inputMode="decimal"
-              enterKeyHint="done"
-              autoComplete="off"
-              value={amount}
-              onChangeText={priceAmount => editFields({ priceAmount })}
-              onFocus={() => setIsFocused(true)}
-              onBlur={() => setIsFocused(false)}
-            />
-          </View>
-          <CurrencyButton />
-        </View>
-        {formattedPrice ? (
-          <Typography variant="caption" color="textSecondary" aria-live="polite">
-            The fleet will see <Typography variant="captionStrong">{formattedPrice}</Typography>
-          </Typography>
-        ) : null}
-      </Field>
+      <TextField
+        label="Price"
+        aria-label="Price amount"
+        labelAccessory={suggestedMark}
+        error={error}
+        icon={Tag}
+        accessory={<CurrencyButton />}
+        placeholder="Optional"
+        inputMode="decimal"
+        enterKeyHint="done"
+        autoComplete="off"
+        value={amount}
+        onChangeText={priceAmount => editFields({ priceAmount })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {formattedPrice ? (
+        <Typography variant="caption" color="textSecondary" aria-live="polite">
+          The fleet will see <Typography variant="captionStrong">{formattedPrice}</Typography>
+        </Typography>
+      ) : null}
       <SuggestionOffer name="price" />
       <UnitChips />
     </View>

@@ -1,8 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useToast } from '../../../components/Toast';
 import type { NewMediaItem } from '../../../services/apiTypes';
 import { useAppDispatch } from '../../../store/hooks';
-import { MAX_MEDIA_COUNT, removeDraftMedia, setDraftCover } from '../../../store/thunks/draftMedia';
+import {
+  MAX_MEDIA_COUNT,
+  removeDraftMedia,
+  restoreDraftMedia,
+  setDraftCover,
+} from '../../../store/thunks/draftMedia';
 import { getCoverPhoto } from '../../../utils/media';
 import type { PhotoAnalysisState } from '../analysis/usePhotoAnalysis';
 import { useDraftId } from '../editorContext';
@@ -19,16 +25,21 @@ interface MediaGridProps {
 
 export function MediaGrid({ media, picker, analysis }: MediaGridProps): ReactElement {
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const draftId = useDraftId();
   // The item outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState<{ item: NewMediaItem; isOpen: boolean } | null>(null);
   const coverId = getCoverPhoto(media)?.id;
 
-  const removeItem = (mediaId: string): void => {
+  const removeItem = ({ id: mediaId, kind }: NewMediaItem): void => {
     if (analysis.attempt?.mediaId === mediaId) {
       analysis.cancel();
     }
     dispatch(removeDraftMedia(draftId, mediaId));
+    showToast({
+      message: kind === 'photo' ? 'Photo removed' : 'Video removed',
+      action: { label: 'Undo', onPress: () => dispatch(restoreDraftMedia(draftId)) },
+    });
   };
 
   return (
@@ -41,7 +52,7 @@ export function MediaGrid({ media, picker, analysis }: MediaGridProps): ReactEle
             isCover={item.id === coverId}
             isAnalysing={analysis.attempt?.mediaId === item.id && !analysis.attempt.failure}
             onPress={() => setSheet({ item, isOpen: true })}
-            onRemove={() => removeItem(item.id)}
+            onRemove={() => removeItem(item)}
             onCancelAnalysis={analysis.cancel}
           />
         </View>
@@ -58,7 +69,7 @@ export function MediaGrid({ media, picker, analysis }: MediaGridProps): ReactEle
           onClose={() => setSheet({ ...sheet, isOpen: false })}
           onAnalyse={() => analysis.start(sheet.item.id)}
           onMakeCover={() => dispatch(setDraftCover(draftId, sheet.item.id))}
-          onRemove={() => removeItem(sheet.item.id)}
+          onRemove={() => removeItem(sheet.item)}
         />
       )}
     </View>

@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { IconCircle } from '../../../components/IconCircle';
 import { MediaImage } from '../../../components/MediaImage';
 import { Typography } from '../../../components/Typography';
 import type { NewMediaItem } from '../../../services/apiTypes';
@@ -66,7 +65,9 @@ export function MediaTile({
             <MediaImage mediaId={item.id} variant="thumbnail" />
           </>
         ) : (
-          <IconCircle icon={Play} size={40} />
+          <View className="h-10 w-10 items-center justify-center rounded-pill bg-primary">
+            <Icon icon={Play} size={18} color="onPrimary" />
+          </View>
         )}
         {caption && !isAnalysing ? (
           <View className="absolute bottom-1.5 left-1.5">
