@@ -22,7 +22,7 @@ export const textStyles = {
   labelSmall: { fontFamily: fontFamilies.semiBold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
-  tab: { fontFamily: fontFamilies.semiBold, fontSize: 11.5, lineHeight: 16 },
+  tab: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 16 },
   badge: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: fontFamilies.bold,
