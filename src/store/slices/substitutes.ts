@@ -1,27 +1,48 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SubstituteResult } from '../../services/apiTypes';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import type { Schemas, SubstituteResult } from '../../services/apiTypes';
+import { substitutesApi } from '../api/substitutesApi';
 
-/** Persisted, so that results stay readable offline. */
 interface SubstitutesState {
+  /** Persisted, so that results stay readable offline. */
   byId: Record<string, SubstituteResult>;
+  /** Absent until the server has reported it. */
+  quota?: Schemas['SubstituteHistory']['quota'];
 }
 
 const initialState: SubstitutesState = { byId: {} };
+const { getSubstituteHistory, suggestSubstitutes, setSubstituteFind } = substitutesApi.endpoints;
 
 export const substitutesSlice = createSlice({
   name: 'substitutes',
   initialState,
-  reducers: {
-    substituteHistoryReceived: (state, { payload }: PayloadAction<SubstituteResult[]>) => {
-      state.byId = Object.fromEntries(payload.map(result => [result.id, result]));
-    },
-    substituteResultReceived: (state, { payload }: PayloadAction<SubstituteResult>) => {
-      state.byId[payload.id] = payload;
-    },
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addMatcher(getSubstituteHistory.matchFulfilled, (_state, { payload }) => ({
+        byId: Object.fromEntries(payload.results.map(result => [result.id, result])),
+        quota: payload.quota,
+      }))
+      .addMatcher(suggestSubstitutes.matchFulfilled, (state, { payload }) => {
+        state.byId[payload.id] = payload;
+        if (state.quota) {
+          state.quota.remainingCount = Math.max(state.quota.remainingCount - 1, 0);
+        }
+      })
+      .addMatcher(suggestSubstitutes.matchRejected, (state, { payload }) => {
+        if (payload?.code === 'daily_limit_reached' && payload.retryAt) {
+          state.quota = { remainingCount: 0, resetsAt: payload.retryAt };
+        }
+      })
+      .addMatcher(setSubstituteFind.matchFulfilled, (state, { payload }) => {
+        state.byId[payload.id] = payload;
+      }),
+  selectors: {
+    selectSubstituteQuota: state => state.quota,
+    selectSavedFindId: (state, resultId: string) => state.byId[resultId]?.findId,
   },
 });
 
-export const { substituteHistoryReceived, substituteResultReceived } = substitutesSlice.actions;
+export const { selectSubstituteQuota, selectSavedFindId } = substitutesSlice.selectors;
 
 /** Newest first. */
 export const selectSubstituteResults = createSelector([substitutesSlice.selectSlice], ({ byId }) =>

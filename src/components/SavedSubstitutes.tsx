@@ -1,0 +1,74 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSubstituteHistory } from '../hooks/useSubstituteHistory';
+import { getFailureMessage } from '../services/failureMessages';
+import { substitutesApi } from '../store/api/substitutesApi';
+import { joinParts } from '../utils/text';
+import { Icon } from './Icon';
+import { ListGroup } from './ListGroup';
+import { SuggestionSummary } from './SuggestionSummary';
+import { TextButton } from './TextButton';
+import { useToast } from './Toast';
+import { Typography } from './Typography';
+
+interface SavedSubstitutesProps {
+  findId: string;
+}
+
+/** The substitutes that the chef saved as private notes on a find. */
+export function SavedSubstitutes({ findId }: SavedSubstitutesProps): ReactElement | null {
+  const showToast = useToast();
+  const savedResults = useSubstituteHistory().results.filter(result => result.findId === findId);
+  const [setSubstituteFind] = substitutesApi.useSetSubstituteFindMutation();
+
+  const setResultFind = (
+    resultId: string,
+    targetFindId: string | null,
+    onSuccess?: () => void,
+  ): void => {
+    setSubstituteFind({ resultId, findId: targetFindId })
+      .unwrap()
+      .then(onSuccess, (error: unknown) =>
+        showToast({ message: getFailureMessage(error), icon: CircleAlert }),
+      );
+  };
+
+  const removeResult = (resultId: string): void =>
+    setResultFind(resultId, null, () =>
+      showToast({
+        message: 'Substitutes removed',
+        action: { label: 'Undo', onPress: () => setResultFind(resultId, findId) },
+      }),
+    );
+
+  if (savedResults.length === 0) {
+    return null;
+  }
+  return (
+    <View className="gap-3">
+      <Typography role="heading" variant="title">
+        Your substitutes
+      </Typography>
+      {savedResults.map(result => (
+        <ListGroup key={result.id}>
+          <View className="flex-row items-center gap-2 px-4 py-2">
+            <Icon icon={Lock} size={16} color="textSecondary" />
+            <Typography variant="caption" color="textSecondary" className="flex-1">
+              {joinParts('Only you see this', result.context, `Suggested by ${result.model}`)}
+            </Typography>
+            <TextButton
+              label="Remove"
+              accessibilityLabel="Remove these substitutes"
+              onPress={() => removeResult(result.id)}
+            />
+          </View>
+          {result.suggestions.map((suggestion, index) => (
+            <SuggestionSummary key={index} suggestion={suggestion} />
+          ))}
+        </ListGroup>
+      ))}
+    </View>
+  );
+}

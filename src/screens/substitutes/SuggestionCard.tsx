@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useMemo } from 'react';
+import { Pressable, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { FindThumbnail } from '../../components/FindThumbnail';
+import { Icon } from '../../components/Icon';
+import { SuggestionSummary } from '../../components/SuggestionSummary';
+import { Typography } from '../../components/Typography';
+import type { RootStackParamList } from '../../navigation/routes';
+import type { Find, Schemas } from '../../services/apiTypes';
+import { useAppSelector } from '../../store/hooks';
+import { selectFinds } from '../../store/selectors/finds';
+import { type Coordinates, getDistanceMeters } from '../../utils/geo';
+import { joinParts } from '../../utils/text';
+import { listFindsOfSuggestion } from './loggedIngredients';
+
+interface SuggestionCardProps {
+  suggestion: Schemas['SubstituteSuggestion'];
+  chefPosition: Coordinates | null;
+}
+
+/** Returns the nearest of `finds`, or the newest when the chef's position is unknown. */
+function chooseFind(finds: Find[], chefPosition: Coordinates | null): Find | undefined {
+  const getCost = (find: Find): number =>
+    chefPosition ? getDistanceMeters(chefPosition, find) : -Date.parse(find.createdAt);
+  return finds.sort((left, right) => getCost(left) - getCost(right))[0];
+}
+
+export function SuggestionCard({ suggestion, chefPosition }: SuggestionCardProps): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+  const finds = useAppSelector(selectFinds);
+  const find = useMemo(
+    () => chooseFind(listFindsOfSuggestion(finds, suggestion.name), chefPosition),
+    [chefPosition, finds, suggestion.name],
+  );
+
+  return (
+    <Card testID="suggestion">
+      <SuggestionSummary suggestion={suggestion} />
+      {find && (
+        <Pressable
+          role="link"
+          onPress={() => navigation.push('FindDetail', { findId: find.id })}
+          className="flex-row items-center gap-3 border-t border-border px-4 py-2.5 active:opacity-60"
+        >
+          <FindThumbnail
+            category={find.category}
+            media={find.media}
+            size={36}
+            className="rounded-xl"
+          />
+          <View className="flex-1">
+            <Typography variant="labelSmall" color="primary" numberOfLines={1}>
+              {find.ingredient}
+            </Typography>
+            <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+              {joinParts('Logged by your fleet', find.placeLabel)}
+            </Typography>
+          </View>
+          <Icon icon={ChevronRight} color="textSecondary" />
+        </Pressable>
+      )}
+    </Card>
+  );
+}
