@@ -54,16 +54,17 @@ function applyDeadline(
   response: Promise<NetworkResponse>,
 ): Promise<NetworkResponse> {
   return new Promise((resolve, reject) => {
-    const cancel = (): void => {
+    const stopWaiting = (): void => {
       clearTimeout(timer);
+      signal?.removeEventListener('abort', cancel);
+    };
+    const cancel = (): void => {
+      stopWaiting();
       reject(new Error('The request timed out or was aborted.'));
     };
     const timer = timeoutMs ? setTimeout(cancel, timeoutMs) : undefined;
     signal?.addEventListener('abort', cancel);
-    void response.then(resolve, reject).finally(() => {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', cancel);
-    });
+    void response.then(resolve, reject).finally(stopWaiting);
   });
 }
 

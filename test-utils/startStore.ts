@@ -2,7 +2,8 @@ import { type AppStore, createAppStore } from '../src/store/createAppStore';
 import { networkChanged } from '../src/store/slices/connection';
 import { restoreSession, stopSession } from '../src/store/thunks/session';
 import { registerCleanup } from './cleanup';
-import type { Scenario } from './scenario';
+import { installFakeClock } from './clock';
+import { createScenario, type Scenario } from './scenario';
 
 /** Starts the store and its background work without any screen, and waits for the first sync. */
 export async function startStore({ device, config, waitUntilIdle }: Scenario): Promise<AppStore> {
@@ -23,4 +24,13 @@ export async function restartStore(scenario: Scenario, store: AppStore): Promise
   store.dispatch(stopSession());
   await scenario.waitUntilIdle();
   return startStore(scenario);
+}
+
+/** A default scenario with a running store and a fake clock. */
+export async function startSyncScenario(
+  options?: Parameters<typeof createScenario>[0],
+): Promise<Scenario & { store: AppStore }> {
+  installFakeClock();
+  const scenario = await createScenario(options);
+  return { ...scenario, store: await startStore(scenario) };
 }

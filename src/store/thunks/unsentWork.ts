@@ -2,12 +2,11 @@ import { createEditDraft } from '../drafts/draft';
 import { selectFind, selectFindOperations } from '../selectors/finds';
 import { type PendingUpload, selectUnsentFindIds } from '../selectors/syncStates';
 import { selectReplacementVisit, type UnsentWork } from '../selectors/unsentWork';
-import { requireSession } from '../services';
-import { selectChangedDraftsById } from '../slices/drafts';
+import { draftRemoved, selectChangedDraftsById } from '../slices/drafts';
 import { findRemoved } from '../slices/findCache';
 import { uploadRequested } from '../slices/localMedia';
 import { noticeRaised } from '../slices/notice';
-import { operationDiscarded, operationRetried } from '../slices/outbox';
+import { operationDiscarded, operationRetried, writeQueued } from '../slices/outbox';
 import {
   type FindOperation,
   isContentOperation,
@@ -16,7 +15,6 @@ import {
 } from '../sync/operations';
 import type { AppThunk } from '../types';
 import { detachDraft } from './membership';
-import { deleteFind, deleteVisit, updateFind, updateVisit } from './writes';
 
 export function retryFailedWork({ operations, uploads }: UnsentWork): AppThunk {
   return dispatch => {
@@ -35,40 +33,41 @@ export function releaseHeldUploads(uploads: PendingUpload[]): AppThunk {
 }
 
 /** Removes the item from its find. The server publishes a find that has no other outstanding. */
-export function removeUpload({ find, item }: PendingUpload): AppThunk<Promise<void>> {
-  return updateFind(find.id, { removedMediaIds: [item.id] });
+export function removeUpload({ find, item }: PendingUpload): AppThunk {
+  return dispatch => {
+    const changes = { removedMediaIds: [item.id] };
+    dispatch(writeQueued({ type: 'updateFind', findId: find.id, changes }));
+  };
 }
 
 /** A new record is deleted instead, because an earlier attempt may have stored it. */
-export function discardOperation(operation: FindOperation): AppThunk<Promise<void>> {
-  return (dispatch, getState, services) => {
+export function discardOperation(operation: FindOperation): AppThunk {
+  return (dispatch, getState) => {
+    const { findId, sequence } = operation;
+    const current = selectFindOperations(getState()).find(other => other.sequence === sequence);
     if (operation.type === 'createFind') {
-      return dispatch(deleteFind(operation.findId));
+      dispatch(draftRemoved(findId));
+      dispatch(writeQueued({ type: 'deleteFind', findId }));
+    } else if (operation.type === 'createVisit') {
+      dispatch(writeQueued({ type: 'deleteVisit', findId, visitId: operation.visitId }));
+    } else if (current && isModifiable(current)) {
+      dispatch(operationDiscarded(current));
+    } else {
+      dispatch(noticeRaised('That change is already on its way.'));
     }
-    if (operation.type === 'createVisit') {
-      return dispatch(deleteVisit(operation.findId, operation.visitId));
-    }
-    const isDiscardable = selectFindOperations(getState()).some(
-      current => current.sequence === operation.sequence && isModifiable(current),
-    );
-    dispatch(
-      isDiscardable
-        ? operationDiscarded(operation)
-        : noticeRaised('That change is already on its way.'),
-    );
-    return requireSession(services).flushStorage();
   };
 }
 
 /** Sends `note` in place of a rejected one, on the visit that the server has for that day. */
-export function resendVisitNote(operation: VisitOperation, note: string): AppThunk<Promise<void>> {
+export function resendVisitNote(operation: VisitOperation, note: string): AppThunk {
   return (dispatch, getState) => {
     const replacement = selectReplacementVisit(getState(), operation);
     if (replacement) {
       dispatch(operationDiscarded(operation));
     }
     const visitId = replacement?.id ?? operation.visitId;
-    return dispatch(updateVisit(operation.findId, visitId, { note: note || null }));
+    const changes = { note: note || null };
+    dispatch(writeQueued({ type: 'updateVisit', findId: operation.findId, visitId, changes }));
   };
 }
 
@@ -80,7 +79,7 @@ export function recoverAsDraft(findId: string): AppThunk {
     // An edit in progress already holds the content, and the editor saves it as a new find.
     if (find && !selectChangedDraftsById(state)[findId]) {
       dispatch(detachDraft(createEditDraft(findId, find)));
-      dispatch(noticeRaised(`${find.ingredient} was deleted. Your changes are kept as a draft.`));
+      dispatch(noticeRaised(`“${find.ingredient}” was deleted. Your changes are now a draft.`));
     }
     selectFindOperations(state)
       .filter(operation => operation.findId === findId && isContentOperation(operation))
