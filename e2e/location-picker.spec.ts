@@ -10,7 +10,7 @@ async function searchPicker(page: Page, query: string): Promise<void> {
 test('opens the picker on the town of a street address', async ({ page, phone, chef }) => {
   await phone.open(chef, { locationPermission: 'denied' });
 
-  await searchPicker(page, 'Marché Forville, 6 rue du Marché Forville, 06400 Cannes');
+  await searchPicker(page, "12 rue d'Antibes, 06400 Cannes");
   await page
     .getByRole('button', { name: /^Cannes,/ })
     .first()

@@ -34,7 +34,7 @@ export function FloatingPill({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      className="min-h-12 shrink flex-row items-center gap-2 rounded-pill border border-floating-border bg-surface px-[18px] active:opacity-70"
+      className="min-h-12 shrink flex-row items-center gap-2 rounded-pill border border-floating-border bg-surface px-[18px] py-1 active:opacity-70"
       style={shadows.floating}
     >
       {isLoading ? (
@@ -42,7 +42,7 @@ export function FloatingPill({
       ) : (
         <Icon icon={icon} size={18} color={color} />
       )}
-      <Typography variant="label" color={color} numberOfLines={1} className="shrink">
+      <Typography variant="label" color={color} numberOfLines={2} className="shrink">
         {label}
       </Typography>
     </Pressable>

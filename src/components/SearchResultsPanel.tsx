@@ -8,7 +8,7 @@ export function SearchResultsPanel({ children }: { children: ReactNode }): React
   const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
   const paddingBottom = Math.max(useBottomClearance(), keyboardHeight);
   return (
-    <View className="flex-1 bg-background">
+    <View className="flex-1">
       <ScrollView keyboardShouldPersistTaps="handled">
         <View style={{ paddingBottom }}>
           <View className="gap-5 px-5 pb-5 pt-2">{children}</View>

@@ -2,6 +2,7 @@ import {
   formatDistance,
   getDistanceMeters,
   isWithinBounds,
+  listNearest,
   padBounds,
   sortByDistance,
   wrapLongitude,
@@ -58,4 +59,10 @@ it('sorts by distance, nearest first', () => {
   const distant = { lat: -16.802, lng: 178 };
 
   expect(sortByDistance([distant, EAST_OF_180], WEST_OF_180)).toEqual([EAST_OF_180, distant]);
+});
+
+it('lists the nearest items in order', () => {
+  const items = [5, 1, 4, 3, 2, 6].map(lng => ({ lat: 0, lng }));
+
+  expect(listNearest(items, { lat: 0, lng: 0 }, 3).map(({ lng }) => lng)).toEqual([1, 2, 3]);
 });

@@ -58,6 +58,24 @@ export function sortByDistance<Item extends Coordinates>(
     .map(({ item }) => item);
 }
 
+/** Returns the first `count` of `sortByDistance`, in linear time for a small `count`. */
+export function listNearest<Item extends Coordinates>(
+  items: Item[],
+  origin: Coordinates,
+  count: number,
+): Item[] {
+  let nearestItems: Item[] = [];
+  let cutoffMeters = Infinity;
+  for (const item of items) {
+    if (getDistanceMeters(origin, item) < cutoffMeters) {
+      nearestItems = sortByDistance([...nearestItems, item], origin).slice(0, count);
+      const lastItem = nearestItems[count - 1];
+      cutoffMeters = lastItem ? getDistanceMeters(origin, lastItem) : Infinity;
+    }
+  }
+  return nearestItems;
+}
+
 /** Formats a distance as "450 m", "11.6 km" or "1,204 km". */
 export function formatDistance(meters: number): string {
   const roundedMeters = Math.max(10, Math.round(meters / 10) * 10);

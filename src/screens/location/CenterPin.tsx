@@ -7,7 +7,7 @@ export function CenterPin(): ReactElement {
   return (
     <View style={styles.position}>
       <View
-        className="h-9 w-9 items-center justify-center rounded-pill border-[3px] border-surface bg-accent"
+        className="h-8 w-8 items-center justify-center rounded-pill  bg-accent"
         style={shadows.raised}
       >
         <View className="h-2.5 w-2.5 rounded-pill bg-surface" />

@@ -55,8 +55,8 @@ export function GpsControls({ onLocated }: GpsControlsProps): ReactElement {
           isFloating
           icon={LocateOff}
           tone="warning"
-          title="Location is off for Quayside"
-          message="Search, or move the map."
+          title="Location is off"
+          message="Allow it to use GPS."
           action={{ label: 'Settings', onPress: () => void permissions.openSystemSettings() }}
         />
       )}

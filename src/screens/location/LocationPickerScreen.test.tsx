@@ -62,6 +62,14 @@ it('drops the old place label once the pin has moved offline', async () => {
   expect(getLocation()).toEqual({ ...PALMA, placeLabel: null, accuracyMeters: null });
 });
 
+it('accepts no location from a view that is too wide to show one place', async () => {
+  await openPicker(await createScenario());
+
+  fireEvent(getPickerMap(), 'cameraMove', { center: PALMA, zoom: 3 });
+
+  expect(screen.getByRole('button', { name: 'Use this location' })).toBeDisabled();
+});
+
 it('takes a GPS fix with its accuracy', async () => {
   const getLocation = await openPicker(await createScenario());
 

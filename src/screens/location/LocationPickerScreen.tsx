@@ -67,12 +67,12 @@ export function LocationPickerScreen(): ReactElement {
           />
           <Button
             label="Use this location"
-            isDisabled={isSearching}
+            isDisabled={isSearching || picker.isZoomedOut}
             onPress={() => confirmLocation(picker.location)}
           />
         </ScreenFooter>
         {isSearching && (
-          <View className="absolute bottom-0 left-0 right-0 top-0">
+          <View className="absolute bottom-0 left-0 right-0 top-0 bg-background">
             <LocationSearchResults
               query={query}
               near={picker.location}

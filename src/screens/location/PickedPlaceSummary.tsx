@@ -6,7 +6,7 @@ import { Typography } from '../../components/Typography';
 import type { LabelStatus } from './usePickedLocation';
 
 const MOVE_HINT = 'Move the map until the pin is on the stall.';
-const ZOOM_HINT = 'Search, or zoom in to place the pin exactly.';
+const ZOOM_HINT = 'Search, or tap the map to zoom in.';
 
 const UNLABELLED_TITLES: Record<LabelStatus, string> = {
   known: 'Pinned location',
@@ -33,7 +33,7 @@ export function PickedPlaceSummary({
       <IconCircle icon={MapPin} size={44} />
       <View className="flex-1">
         <Typography variant="heading" numberOfLines={1}>
-          {placeLabel ?? UNLABELLED_TITLES[labelStatus]}
+          {isZoomedOut ? 'Where is the find?' : (placeLabel ?? UNLABELLED_TITLES[labelStatus])}
         </Typography>
         <Typography variant="caption" color="textSecondary">
           {isZoomedOut ? ZOOM_HINT : positionHint}

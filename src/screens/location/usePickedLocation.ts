@@ -9,11 +9,16 @@ import { selectIsOffline } from '../../store/slices/connection';
 import { selectDraft } from '../../store/slices/drafts';
 import { selectMapCamera } from '../../store/slices/preferences';
 import type { Coordinates } from '../../utils/geo';
-import { getScreenDistance, PORT_ZOOM, STREET_ZOOM, WORLD_CAMERA } from '../map/camera';
+import { getScreenDistance, STREET_ZOOM, WORLD_CAMERA } from '../map/camera';
 
 const LABEL_DELAY_MS = 250;
 /** The map rounds its centre. Within this many points, the pin has not left a chosen place. */
 const SNAP_DISTANCE = 2;
+
+/** Below this zoom the pin's tip covers kilometres. */
+const MIN_PICK_ZOOM = 8;
+/** A tap on a wider view zooms in this far. */
+const TAP_ZOOM = 9;
 
 export type LabelStatus = 'known' | 'loading' | 'unavailable' | 'no_town';
 
@@ -62,7 +67,10 @@ export function usePickedLocation(draftId: string): PickedLocation {
     chosenLocation && getScreenDistance(chosenLocation, camera) <= SNAP_DISTANCE
       ? chosenLocation
       : { ...camera.center, placeLabel: null, accuracyMeters: null };
-  const { label, status } = usePlaceLabel(position.placeLabel ? null : camera.center);
+  const isZoomedOut = camera.zoom < MIN_PICK_ZOOM;
+  const { label, status } = usePlaceLabel(
+    position.placeLabel || isZoomedOut ? null : camera.center,
+  );
 
   const moveCamera = ({ lat, lng }: Coordinates, zoom: number): void => {
     const nextCamera = { center: { lat, lng }, zoom };
@@ -75,9 +83,9 @@ export function usePickedLocation(draftId: string): PickedLocation {
     initialCamera,
     location: { ...position, placeLabel: position.placeLabel ?? label ?? null },
     labelStatus: status,
-    isZoomedOut: camera.zoom < PORT_ZOOM,
+    isZoomedOut,
     setCamera,
-    moveToPosition: target => moveCamera(target, camera.zoom),
+    moveToPosition: target => moveCamera(target, isZoomedOut ? TAP_ZOOM : camera.zoom),
     moveToPlace: ({ lat, lng }, placeLabel, zoom) => {
       setChosenLocation({ lat, lng, placeLabel, accuracyMeters: null });
       moveCamera({ lat, lng }, zoom);

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectHasSynced } from '../../store/slices/findCache';
 import { selectFleet } from '../../store/slices/fleet';
 import { shadows } from '../../theme/shadows';
+import { useIsCompact } from './useIsCompact';
 
 interface EmptyMapCardProps {
   /** True when the fleet has finds and the filter hides them all. */
@@ -25,25 +27,29 @@ export function EmptyMapCard({
 }: EmptyMapCardProps): ReactElement | null {
   const hasSynced = useAppSelector(selectHasSynced);
   const fleetName = useAppSelector(state => selectFleet(state)?.name ?? 'your fleet');
+  const isCompact = useIsCompact();
   if (!isFiltered && !hasSynced) {
     return null;
   }
   return (
     <View
-      className="mx-4 shrink rounded-card border border-floating-border bg-surface"
+      className={clsx(
+        'shrink rounded-card border border-floating-border bg-surface',
+        !isCompact && 'mx-4',
+      )}
       style={shadows.floating}
     >
       <ScrollView alwaysBounceVertical={false}>
         {isFiltered ? (
           <EmptyState
-            illustration={<IconCircle icon={SearchX} size={64} />}
+            illustration={isCompact ? undefined : <IconCircle icon={SearchX} size={64} />}
             title="No finds match"
             message="Nothing your fleet has logged fits this search and filter."
             action={{ label: 'Show all finds', variant: 'secondary', onPress: onClearFilter }}
           />
         ) : (
           <EmptyState
-            illustration={<CategoryFan />}
+            illustration={isCompact ? undefined : <CategoryFan />}
             title="No finds yet — log the first one"
             message={`Everything you log appears here for every chef in ${fleetName}.`}
             action={{ label: 'Log a find', icon: Plus, onPress: onLogFind }}

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSyncStates } from '../../store/selectors/syncStates';
 import { type Coordinates, isWithinBounds } from '../../utils/geo';
 import { createSinglePin, type Pin } from './clustering';
-import { createChefMarker, createPinMarker, getMarkerId } from './markers';
+import { createChefMarker, createPinMarker } from './markers';
 import type { MapCameraState } from './useMapCamera';
 
 interface FindsMapProps {
@@ -32,12 +32,14 @@ export function FindsMap({
   const markers = useMemo(() => {
     const createMarker = (pin: Pin, isSelected: boolean) =>
       createPinMarker(pin, { isSelected, syncState: syncStates[pin.find.id] });
-    // The pins lag one render behind the selection, so they can still include the selected find.
+
     const result = pins
-      .filter(pin => getMarkerId(pin) !== selectedFind?.id)
+      .filter(pin => pin.find.id !== selectedFind?.id)
       .map(pin => createMarker(pin, false));
     if (selectedFind) {
-      result.push(createMarker(createSinglePin(selectedFind), true));
+      // The pins are computed a render later, so a find that was just logged has none yet.
+      const findCount = pins.find(pin => pin.find.id === selectedFind.id)?.findCount ?? 1;
+      result.push(createMarker({ ...createSinglePin(selectedFind), findCount }, true));
     }
     if (chefPosition && viewport && isWithinBounds(chefPosition, viewport.bounds)) {
       result.push(createChefMarker(chefPosition, viewport.zoom));
@@ -46,7 +48,7 @@ export function FindsMap({
   }, [chefPosition, pins, selectedFind, syncStates, viewport]);
 
   const handleMarkerPress = (markerId: string): void => {
-    const pressedPin = pins.find(pin => getMarkerId(pin) === markerId);
+    const pressedPin = pins.find(pin => pin.find.id === markerId);
     if (pressedPin) {
       onPinPress(pressedPin);
     }

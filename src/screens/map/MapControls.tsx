@@ -15,6 +15,7 @@ import { FindsHerePill } from './FindsHerePill';
 import { LocateButton } from './LocateButton';
 import { PreviewCard } from './PreviewCard';
 import { SyncBanner } from './SyncBanner';
+import { useIsCompact } from './useIsCompact';
 import type { MapScreenState } from './useMapScreen';
 
 interface MapControlsProps {
@@ -28,22 +29,26 @@ export function MapControls({ map, onFindPress }: MapControlsProps): ReactElemen
   const paddingBottom = Math.max(useBottomClearance(), useToastClearance());
   const { filter, visible, selectedFind } = map;
   const filterSummary = describeSheetFilter(filter);
+  const isCompact = useIsCompact();
   const isEmpty = map.matchingCount === 0 && !selectedFind;
+  const showsMapButtons = !isEmpty && !(isCompact && selectedFind);
 
   return (
     <MapOverlay className="flex-1 gap-2.5 px-4" style={{ paddingBottom }}>
       <SyncBanner />
-      <MapOverlay className="flex-row gap-2">
-        {filterSummary && !isEmpty ? (
-          <FloatingPill
-            icon={X}
-            label={filterSummary}
-            accessibilityLabel={`Reset filter: ${filterSummary}`}
-            onPress={() => map.changeFilter(resetSheetFilter(filter))}
-          />
-        ) : null}
-        <DraftsPill />
-      </MapOverlay>
+      {!selectedFind && (
+        <MapOverlay className="flex-row gap-2">
+          {filterSummary && !isEmpty ? (
+            <FloatingPill
+              icon={X}
+              label={filterSummary}
+              accessibilityLabel={`Reset filter: ${filterSummary}`}
+              onPress={() => map.changeFilter(resetSheetFilter(filter))}
+            />
+          ) : null}
+          <DraftsPill />
+        </MapOverlay>
+      )}
       <MapOverlay className="flex-1 justify-center">
         {isEmpty && (
           <EmptyMapCard
@@ -56,7 +61,7 @@ export function MapControls({ map, onFindPress }: MapControlsProps): ReactElemen
       <MapOverlay className="gap-4 pb-3">
         <MapOverlay className="flex-row items-end justify-between gap-3">
           <MapOverlay className="shrink flex-row">
-            {visible && !isEmpty && (
+            {visible && showsMapButtons && (
               <FindsHerePill
                 visibleCount={visible.finds.length}
                 onOpenList={() => map.setListedFinds(visible.finds)}
@@ -65,7 +70,7 @@ export function MapControls({ map, onFindPress }: MapControlsProps): ReactElemen
             )}
           </MapOverlay>
           <MapOverlay className="items-center gap-3">
-            {!isEmpty && (
+            {showsMapButtons && (
               <LocateButton onLocated={position => map.showPosition(position, STREET_ZOOM)} />
             )}
             <IconButton icon={Plus} label="New find" variant="accent" onPress={openNewFind} />

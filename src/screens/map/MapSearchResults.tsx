@@ -19,8 +19,8 @@ import type { Coordinates } from '../../utils/geo';
 import { formatCount } from '../../utils/text';
 import { searchFinds } from './findSearch';
 
-/** Leaves the ports in sight above the keyboard. */
-const MAX_LISTED_FIND_COUNT = 3;
+/** A word that matches finds is rarely meant as a town, so few towns are offered with them. */
+const MAX_PLACE_COUNT_WITH_FINDS = 2;
 
 export interface MapSearchActions {
   onFindPress: (find: Find) => void;
@@ -43,10 +43,15 @@ export function MapSearchResults({
   const finds = useAppSelector(selectFinds);
   const placeSearch = usePlaceSearch(query, mapCenter);
   const findQuery = useDeferredValue(query.trim());
-  const matches = useMemo(
+  const { bestMatches, matches } = useMemo(
     () => searchFinds(finds, findQuery, mapCenter),
     [findQuery, finds, mapCenter],
   );
+
+  const places =
+    matches.length > 0
+      ? placeSearch.places.slice(0, MAX_PLACE_COUNT_WITH_FINDS)
+      : placeSearch.places;
 
   return (
     <SearchResultsPanel>
@@ -60,7 +65,7 @@ export function MapSearchResults({
       {findQuery !== '' && (
         <View>
           <SectionLabel>Finds</SectionLabel>
-          {matches.slice(0, MAX_LISTED_FIND_COUNT).map(find => (
+          {bestMatches.map(find => (
             <FindRow
               key={find.id}
               find={find}
@@ -84,7 +89,7 @@ export function MapSearchResults({
           )}
         </View>
       )}
-      <PlaceResults search={placeSearch} onPlacePress={onPlacePress} />
+      <PlaceResults search={{ ...placeSearch, places }} onPlacePress={onPlacePress} />
     </SearchResultsPanel>
   );
 }

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { Badge } from '../../components/Badge';
 import { FindThumbnail } from '../../components/FindThumbnail';
@@ -21,11 +21,10 @@ import { formatDay } from '../../utils/dates';
 import { formatDistance, getDistanceMeters } from '../../utils/geo';
 import { formatPrice } from '../../utils/price';
 import { joinParts } from '../../utils/text';
+import { useIsCompact } from './useIsCompact';
 
 const THUMBNAIL_SIZE = 104;
 const COMPACT_THUMBNAIL_SIZE = 64;
-/** Below this width, in units of the font scale, the text needs the thumbnail's room. */
-const COMPACT_WIDTH = 360;
 
 function StatusBadge({ find }: { find: Find }): ReactElement {
   const syncState = useAppSelector(state => selectSyncState(state, find.id));
@@ -46,10 +45,11 @@ interface PreviewCardProps {
 
 export function PreviewCard({ find, onPress }: PreviewCardProps): ReactElement {
   const { foreground } = useTheme().getCategoryTint(find.category);
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const chefPosition = useChefPosition();
   const distance = chefPosition && formatDistance(getDistanceMeters(chefPosition, find));
-  const source = joinParts(find.supplierName ?? find.placeLabel, formatPrice(find));
+  const source = find.supplierName ?? find.placeLabel;
+  const price = formatPrice(find);
 
   return (
     <Animated.View entering={FadeInDown.duration(FADE_DURATION_MS)}>
@@ -64,27 +64,46 @@ export function PreviewCard({ find, onPress }: PreviewCardProps): ReactElement {
         <FindThumbnail
           category={find.category}
           media={find.media}
-          size={width / fontScale < COMPACT_WIDTH ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+          size={isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
         />
         <View className="flex-1 gap-0.5">
           <Typography variant="overline" numberOfLines={1} style={{ color: foreground }}>
             {joinParts(CATEGORY_LABELS[find.category], distance)}
           </Typography>
-          <Typography variant="heading" numberOfLines={2}>
+          <Typography variant="heading" numberOfLines={isCompact ? 1 : 2}>
             {find.ingredient}
           </Typography>
-          {source ? (
-            <Typography variant="caption" color="textSecondary" numberOfLines={2}>
-              {source}
-            </Typography>
-          ) : null}
+          <View className="flex-row gap-1">
+            {source ? (
+              <Typography
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                className="shrink"
+              >
+                {source}
+              </Typography>
+            ) : null}
+            {price ? (
+              <Typography
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                className="max-w-full"
+              >
+                {source ? `· ${price}` : price}
+              </Typography>
+            ) : null}
+          </View>
           <View className="flex-row pt-1">
             <StatusBadge find={find} />
           </View>
         </View>
-        <View className="-ml-2">
-          <Icon icon={ChevronRight} color="textSecondary" />
-        </View>
+        {!isCompact && (
+          <View className="-ml-2">
+            <Icon icon={ChevronRight} color="textSecondary" />
+          </View>
+        )}
       </Pressable>
     </Animated.View>
   );

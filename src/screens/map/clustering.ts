@@ -12,7 +12,7 @@ const VIEWPORT_MARGIN_RATIO = 0.25;
 
 export interface Pin {
   position: Coordinates;
-  /** The pin's find. In a cluster, the newest with a photo, or else the newest. */
+  /** In a cluster: the selected find, or else the newest with a photo, or else the newest. */
   find: Find;
   findCount: number;
   listFinds: () => Find[];
@@ -24,23 +24,36 @@ export interface VisibleContent {
 }
 
 // Supercluster needs an index signature, which only a type alias has implicitly.
-type PinProperties = { find: Find; hasPhoto: boolean };
+type PinProperties = { find: Find; coverRank: number };
+
+const COVER_RANKS = { textOnly: 0, photo: 1, selected: 2 };
+
+function getCoverRank(find: Find, selectedFindId: string | null): number {
+  if (find.id === selectedFindId) {
+    return COVER_RANKS.selected;
+  }
+  return getCoverPhoto(find.media) ? COVER_RANKS.photo : COVER_RANKS.textOnly;
+}
 
 function keepBetterCover(cover: PinProperties, candidate: PinProperties): void {
   const isBetter =
-    candidate.hasPhoto === cover.hasPhoto
+    candidate.coverRank === cover.coverRank
       ? candidate.find.createdAt > cover.find.createdAt
-      : candidate.hasPhoto;
+      : candidate.coverRank > cover.coverRank;
   if (isBetter) {
     Object.assign(cover, candidate);
   }
 }
 
-function clusterFinds(finds: Find[], { center, zoom }: MapCamera): Pin[] {
+function clusterFinds(
+  finds: Find[],
+  { center, zoom }: MapCamera,
+  selectedFindId: string | null,
+): Pin[] {
   // Longitudes are relative to the centre, so that finds on both sides of 180° can merge.
   const points = finds.map((find): PointFeature<PinProperties> => ({
     type: 'Feature',
-    properties: { find, hasPhoto: getCoverPhoto(find.media) !== undefined },
+    properties: { find, coverRank: getCoverRank(find, selectedFindId) },
     geometry: { type: 'Point', coordinates: [wrapLongitude(find.lng - center.lng), find.lat] },
   }));
   // Indexing every zoom level takes over a second on a phone, so this builds one scaled level.
@@ -76,7 +89,7 @@ export function createSinglePin(find: Find): Pin {
   };
 }
 
-/** Returns the finds in view and their pins. `selectedFindId` is left out of the pins. */
+/** Returns the finds in view and their pins.  */
 export function computeVisibleContent(
   finds: Find[],
   viewport: MapViewport,
@@ -86,10 +99,7 @@ export function computeVisibleContent(
   const nearbyFinds = finds.filter(find => isWithinBounds(find, paddedBounds));
   return {
     finds: nearbyFinds.filter(find => isWithinBounds(find, viewport.bounds)),
-    pins: clusterFinds(
-      nearbyFinds.filter(find => find.id !== selectedFindId),
-      viewport,
-    ),
+    pins: clusterFinds(nearbyFinds, viewport, selectedFindId),
   };
 }
 

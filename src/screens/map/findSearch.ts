@@ -1,12 +1,20 @@
 import type { Find } from '../../services/apiTypes';
-import { type Coordinates, sortByDistance } from '../../utils/geo';
+import { type Coordinates, listNearest } from '../../utils/geo';
 import { containsAllWords, getFindSearchText, parseSearchWords } from '../../utils/search';
 
-/** Returns the finds that match `query`: by ingredient first, and then nearest to `origin`. */
-export function searchFinds(finds: Find[], query: string, origin: Coordinates): Find[] {
+/** Leaves the ports in sight above the keyboard. */
+const MAX_BEST_MATCH_COUNT = 3;
+
+interface FindSearchResult {
+  /** Matches in the ingredient come first, and then the nearest. */
+  bestMatches: Find[];
+  matches: Find[];
+}
+
+export function searchFinds(finds: Find[], query: string, origin: Coordinates): FindSearchResult {
   const words = parseSearchWords(query);
   if (words.length === 0) {
-    return [];
+    return { bestMatches: [], matches: [] };
   }
   const ingredientMatches: Find[] = [];
   const otherMatches: Find[] = [];
@@ -18,5 +26,10 @@ export function searchFinds(finds: Find[], query: string, origin: Coordinates): 
       (containsAllWords(ingredient, words) ? ingredientMatches : otherMatches).push(find);
     }
   }
-  return sortByDistance(ingredientMatches, origin).concat(sortByDistance(otherMatches, origin));
+  const bestMatches = listNearest(ingredientMatches, origin, MAX_BEST_MATCH_COUNT);
+  const remainingCount = MAX_BEST_MATCH_COUNT - bestMatches.length;
+  if (remainingCount > 0) {
+    bestMatches.push(...listNearest(otherMatches, origin, remainingCount));
+  }
+  return { bestMatches, matches: ingredientMatches.concat(otherMatches) };
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { MapMarker } from '../../adapters/map';
-import { FindPin, getPinSize, type PinAppearance } from '../../components/FindPin';
+import { FindPin, getPinSize } from '../../components/FindPin';
 import { describeSyncState } from '../../components/syncStateDisplay';
 import type { SyncState } from '../../store/selectors/syncStates';
 import { CATEGORY_LABELS } from '../../utils/categories';
@@ -13,13 +13,13 @@ import type { Pin } from './clustering';
 const Z_INDEXES = { chef: 0, find: 1, cluster: 2, selected: 3 };
 const CHEF_DOT_SIZE = { width: 28, height: 28 };
 
-export function getMarkerId({ find, findCount }: Pin): string {
-  return findCount > 1 ? `cluster-${find.id}` : find.id;
-}
-
-function describePin({ find, findCount }: Pin, syncState: SyncState | undefined): string {
+function describePin(
+  { find, findCount }: Pin,
+  isSelected: boolean,
+  syncState: SyncState | undefined,
+): string {
   const subject =
-    findCount > 1
+    findCount > 1 && !isSelected
       ? `${formatCount(findCount, 'find')}, including ${find.ingredient}`
       : `${find.ingredient}, ${CATEGORY_LABELS[find.category]}`;
   return syncState ? `${subject}, ${describeSyncState(syncState).label}` : subject;
@@ -27,16 +27,16 @@ function describePin({ find, findCount }: Pin, syncState: SyncState | undefined)
 
 export function createPinMarker(
   pin: Pin,
-  { isSelected, syncState }: Pick<PinAppearance, 'isSelected' | 'syncState'>,
+  { isSelected, syncState }: { isSelected: boolean; syncState: SyncState | undefined },
 ): MapMarker {
   const { find, findCount, position } = pin;
   const appearance = { find, findCount, isSelected, syncState };
   const restingZIndex = findCount > 1 ? Z_INDEXES.cluster : Z_INDEXES.find;
   return {
-    id: getMarkerId(pin),
+    id: find.id,
     position,
     size: getPinSize(appearance),
-    accessibilityLabel: describePin(pin, syncState),
+    accessibilityLabel: describePin(pin, isSelected, syncState),
     zIndex: isSelected ? Z_INDEXES.selected : restingZIndex,
     appearanceKey: [
       find.category,

@@ -6,7 +6,7 @@ import type { Find } from '../../services/apiTypes';
 import { useAppSelector } from '../../store/hooks';
 import { selectFind, selectFinds } from '../../store/selectors/finds';
 import { selectUserId } from '../../store/slices/session';
-import { type Coordinates, sortByDistance } from '../../utils/geo';
+import { type Coordinates, listNearest } from '../../utils/geo';
 import { fitCamera, getScreenOffset, PORT_ZOOM, shiftSouth, STREET_ZOOM } from './camera';
 import { getExpansionCamera, type Pin, type VisibleContent } from './clustering';
 import { EMPTY_FILTER, filterFinds, type FindFilter } from './findFilter';
@@ -14,8 +14,8 @@ import { useBoundsPrefetch } from './useBoundsPrefetch';
 import { type MapCameraState, useMapCamera } from './useMapCamera';
 import { useMapFinds } from './useMapFinds';
 
-/** The preview card and a toast raise the bottom controls by up to this many points. */
-const PREVIEW_HEIGHT = 210;
+/** Holds a selected pin between the banner and the preview card, as a share of the map's height. */
+const SELECTION_OFFSET_RATIO = 1 / 6;
 
 export interface MapScreenState {
   camera: MapCameraState;
@@ -73,8 +73,9 @@ export function useMapScreen(): MapScreenState {
     clearSelection();
   };
 
+  const selectionOffset = fitArea.height * SELECTION_OFFSET_RATIO;
   const centerAbovePreview = (find: Find, zoom: number): void =>
-    moveCamera({ center: shiftSouth(find, PREVIEW_HEIGHT / 2, zoom), zoom });
+    moveCamera({ center: shiftSouth(find, selectionOffset, zoom), zoom });
 
   const focusFind = (find: Find): void => {
     if (filterFinds([find], filter, userId).length === 0) {
@@ -88,7 +89,7 @@ export function useMapScreen(): MapScreenState {
   const pressPin = (pin: Pin): void => {
     if (pin.findCount === 1) {
       setSelectedFindId(pin.find.id);
-      if (getScreenOffset(pin.find, currentCamera).y > fitArea.height / 2 - PREVIEW_HEIGHT / 2) {
+      if (getScreenOffset(pin.find, currentCamera).y > selectionOffset) {
         centerAbovePreview(pin.find, currentCamera.zoom);
       }
       return;
@@ -104,14 +105,14 @@ export function useMapScreen(): MapScreenState {
 
   const showMatches = (query: string, matches: Find[]): void => {
     changeFilter({ ...EMPTY_FILTER, query });
-    const [bestMatch] = matches;
-    if (bestMatch) {
-      moveCamera(fitCamera(bestMatch, matches, fitArea, STREET_ZOOM));
+    const [nearestMatch] = listNearest(matches, currentCamera.center, 1);
+    if (nearestMatch) {
+      moveCamera(fitCamera(nearestMatch, matches, fitArea, STREET_ZOOM));
     }
   };
 
   const showNearestFind = (): void => {
-    const [nearestFind] = sortByDistance(matchingFinds, currentCamera.center);
+    const [nearestFind] = listNearest(matchingFinds, currentCamera.center, 1);
     if (nearestFind) {
       focusFind(nearestFind);
     }
