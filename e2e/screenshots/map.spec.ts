@@ -1,7 +1,16 @@
 import { EventEmitter, once } from 'node:events';
+import type { Page } from '@playwright/test';
 import { expect, test } from '../support/screenshotFixtures';
 
 const SEARCH_NAME = 'Ingredient, supplier or port';
+
+async function logSpice(page: Page, ingredient: string) {
+  await page.getByRole('button', { name: 'New find' }).click();
+  await page.getByRole('textbox', { name: 'Ingredient' }).fill(ingredient);
+  await page.getByRole('radio', { name: 'Spice' }).click();
+  await page.getByRole('button', { name: 'Log find' }).click();
+  await expect(page.getByRole('button', { name: `Open ${ingredient}` })).toBeVisible();
+}
 
 test('pins, list and filter', async ({ page, phone, seededFleet, capture }) => {
   await phone.open(seededFleet.alex);
@@ -15,9 +24,13 @@ test('pins, list and filter', async ({ page, phone, seededFleet, capture }) => {
   await page.getByRole('button', { name: 'Filter' }).click();
   await page.getByRole('checkbox', { name: 'Seafood' }).click();
   await page.getByRole('checkbox', { name: 'Produce' }).click();
-  await capture('filter', { withSmallScreen: true });
+  await capture('filter');
   await page.getByRole('button', { name: /^Show \d+ finds/ }).click();
   await capture('filtered');
+
+  await phone.setScreen('small');
+  await page.getByRole('button', { name: 'Filter, active' }).click();
+  await capture('filter-small');
 });
 
 test('search and preview card', async ({ page, phone, seededFleet, capture }) => {
@@ -74,13 +87,15 @@ test('pending find and draft', async ({ page, phone, seededFleet, capture }) => 
   await page.getByRole('textbox', { name: 'Ingredient' }).fill('Sumac');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByRole('button', { name: 'Finish your draft' })).toBeVisible();
+  await capture('draft');
 
-  await page.getByRole('button', { name: 'New find' }).click();
-  await page.getByRole('textbox', { name: 'Ingredient' }).fill('Saffron');
-  await page.getByRole('radio', { name: 'Spice' }).click();
-  await page.getByRole('button', { name: 'Log find' }).click();
-  await expect(page.getByRole('button', { name: 'Open Saffron' })).toBeVisible();
-  await capture('pending', { withSmallScreen: true });
+  await logSpice(page, 'Saffron');
+  await capture('pending');
+
+  await phone.setScreen('small');
+  await logSpice(page, 'Mace');
+  await capture('pending-small');
 });
 
 test('longest text, one stall and no match', async ({ page, phone, chef, capture }) => {

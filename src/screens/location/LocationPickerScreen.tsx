@@ -72,7 +72,10 @@ export function LocationPickerScreen(): ReactElement {
           />
         </ScreenFooter>
         {isSearching && (
-          <View className="absolute bottom-0 left-0 right-0 top-0 bg-background">
+          <View
+            className="absolute bottom-0 left-0 right-0 top-0 bg-background"
+            accessibilityViewIsModal
+          >
             <LocationSearchResults
               query={query}
               near={picker.location}

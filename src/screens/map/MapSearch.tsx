@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
@@ -10,6 +10,9 @@ import { SearchField } from '../../components/SearchField';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { Coordinates } from '../../utils/geo';
 import { type MapSearchActions, MapSearchResults } from './MapSearchResults';
+import { useIsCompact } from './useIsCompact';
+
+const SEARCH_LABEL = 'Ingredient, supplier or port';
 
 interface MapSearchProps extends MapSearchActions {
   /** The query that the pins are filtered by. */
@@ -30,6 +33,8 @@ export function MapSearch({
   children,
   ...actions
 }: MapSearchProps): ReactElement {
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   const [typedQuery, setTypedQuery] = useState<string | null>(null);
   const isOpen = typedQuery !== null;
@@ -38,7 +43,10 @@ export function MapSearch({
     Keyboard.dismiss();
     setTypedQuery(null);
   };
-  useHardwareBack(useIsFocused() && isOpen, closeSearch);
+  useHardwareBack(isOpen, closeSearch);
+
+  // Another screen can return here to show a pin, which the open search would cover.
+  useEffect(() => navigation.addListener('blur', () => setTypedQuery(null)), [navigation]);
 
   const changeQuery = (text: string): void => {
     if (text === '' && appliedQuery !== '') {
@@ -60,6 +68,7 @@ export function MapSearch({
     <MapOverlay
       className={clsx('absolute bottom-0 left-0 right-0 top-0', isOpen && 'bg-background')}
       style={{ paddingTop: insets.top }}
+      accessibilityViewIsModal={isOpen}
     >
       <MapOverlay className="flex-row items-center gap-3 px-4 py-2.5">
         {isOpen && (
@@ -70,7 +79,8 @@ export function MapSearch({
         <View className="flex-1">
           <SearchField
             isFloating
-            placeholder="Ingredient, supplier or port"
+            aria-label={SEARCH_LABEL}
+            placeholder={isCompact ? 'Search' : SEARCH_LABEL}
             value={typedQuery ?? appliedQuery}
             onChangeText={changeQuery}
             onFocus={() => setTypedQuery(query => query ?? appliedQuery)}

@@ -89,7 +89,7 @@ export function PreviewCard({ find, onPress }: PreviewCardProps): ReactElement {
                 variant="caption"
                 color="textSecondary"
                 numberOfLines={1}
-                className="max-w-full"
+                className="max-w-full shrink-0"
               >
                 {source ? `· ${price}` : price}
               </Typography>
