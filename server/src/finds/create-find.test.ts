@@ -88,6 +88,7 @@ describe('POST /finds', () => {
     ['1500', 'XPF'],
     ['1500.00', 'XPF'],
     ['1.250', 'TND'],
+    ['8.75', 'XCG'],
   ])('accepts the price %s %s', async (priceAmount, priceCurrency) => {
     const { find } = await createFleetWithFind(server, { priceAmount, priceCurrency });
 

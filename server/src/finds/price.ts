@@ -2,6 +2,9 @@ import currencyCodes from 'currency-codes';
 import { ApiError } from '../common/api-error.js';
 import type { Find } from './find.entity.js';
 
+/** The package's list predates the Caribbean guilder of Sint Maarten and Curaçao. */
+const CURRENCIES = [...currencyCodes.data, { code: 'XCG', digits: 2 }];
+
 function createFieldError(field: string, message: string): ApiError {
   return new ApiError('validation_failed', message, { fieldErrors: { [field]: message } });
 }
@@ -20,7 +23,7 @@ export function assertValidPrice(price: Pick<Find, 'priceAmount' | 'priceCurrenc
     }
     return;
   }
-  const currency = currencyCodes.code(priceCurrency);
+  const currency = CURRENCIES.find(({ code }) => code === priceCurrency);
   if (!currency) {
     throw createFieldError('priceCurrency', `${priceCurrency} is not an ISO 4217 currency code.`);
   }
