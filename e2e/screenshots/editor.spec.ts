@@ -115,7 +115,7 @@ test('consent on a small screen', async ({ page, phone, chef, capture }) => {
   await capture('consent-small');
 });
 
-test('waiting for GPS', async ({ page, phone, chef, capture }) => {
+test('no GPS fix', async ({ page, phone, chef, capture }) => {
   await phone.open(chef, { position: null });
   await openEditor(page);
   await getButton(page, 'Log find').click();

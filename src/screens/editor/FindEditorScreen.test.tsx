@@ -125,6 +125,16 @@ describe('GPS', () => {
     expect(await screen.findByText('From GPS · within 12 m')).toBeOnTheScreen();
   });
 
+  it('gets a fix on returning from the system settings with permission', async () => {
+    scenario.device.permissionStatuses.location = 'denied';
+    await renderEditor(scenario);
+    scenario.device.permissionStatuses.location = 'granted';
+
+    scenario.device.setAppState('active');
+
+    expect(await screen.findByText('From GPS · within 8 m')).toBeOnTheScreen();
+  });
+
   it('does not pin a resumed draft at the present position', async () => {
     const app = await renderApp(scenario);
     const draft = buildDraft({ ingredient: 'Saffron' });

@@ -38,45 +38,47 @@ export function LocationField({ gps }: { gps: Gps }): ReactElement {
     : MISSING_LOCATION_TEXT[gps.status];
 
   return (
-    <Field
-      label="Location"
-      error={error && isLocating ? LOCATING_ERROR : error}
-      hint={needsCheck ? GALLERY_HINT : undefined}
-    >
-      <Pressable
-        role="button"
-        aria-label={`${actionLabel} location. ${title}. ${detail}`}
-        onPress={() => navigation.navigate('LocationPicker', { draftId })}
-        className={clsx(
-          'flex-row items-center gap-3 rounded-card border bg-surface p-2 pr-4 active:opacity-70',
-          error ? 'border-danger' : 'border-border',
-        )}
+    <View className="gap-1">
+      <Field
+        label="Location"
+        error={error && isLocating ? LOCATING_ERROR : error}
+        hint={needsCheck ? GALLERY_HINT : undefined}
       >
-        <View
-          aria-hidden
-          className="h-14 w-14 items-center justify-center overflow-hidden rounded-input bg-surface-muted"
+        <Pressable
+          role="button"
+          aria-label={`${actionLabel} location. ${title}. ${detail}`}
+          onPress={() => navigation.navigate('LocationPicker', { draftId })}
+          className={clsx(
+            'flex-row items-center gap-3 rounded-card border bg-surface p-2 pr-4 active:opacity-70',
+            error ? 'border-danger' : 'border-border',
+          )}
         >
-          {location && <MapSnippet position={location} />}
-          {isLocating && <ActivityIndicator color={colors.primary} />}
-          {!location && !isLocating && <Icon icon={MapPinOff} size={22} color="textSecondary" />}
-        </View>
-        <View className="flex-1 gap-px">
-          <Typography variant="label" numberOfLines={2}>
-            {title}
+          <View
+            aria-hidden
+            className="h-14 w-14 items-center justify-center overflow-hidden rounded-input bg-surface-muted"
+          >
+            {location && <MapSnippet position={location} />}
+            {isLocating && <ActivityIndicator color={colors.primary} />}
+            {!location && !isLocating && <Icon icon={MapPinOff} size={22} color="textSecondary" />}
+          </View>
+          <View className="flex-1 gap-px">
+            <Typography variant="label" numberOfLines={2}>
+              {title}
+            </Typography>
+            <Typography variant="caption" color="textSecondary">
+              {detail}
+            </Typography>
+          </View>
+          <Typography variant="label" color="primary">
+            {actionLabel}
           </Typography>
-          <Typography variant="caption" color="textSecondary">
-            {detail}
-          </Typography>
-        </View>
-        <Typography variant="label" color="primary">
-          {actionLabel}
-        </Typography>
-      </Pressable>
+        </Pressable>
+      </Field>
       {hasGpsFailed && (
         <View className="items-start">
           <TextButton label="Try GPS again" icon={LocateFixed} onPress={gps.retry} />
         </View>
       )}
-    </Field>
+    </View>
   );
 }
