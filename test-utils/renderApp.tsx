@@ -3,6 +3,8 @@ import { Provider } from 'react-redux';
 import { App } from '../src/App';
 import type { RootStackParamList } from '../src/navigation/routes';
 import type { AppStore } from '../src/store/createAppStore';
+import { stopSession } from '../src/store/thunks/session';
+import { registerCleanup } from './cleanup';
 import type { Scenario } from './scenario';
 
 const ASYNC_UTIL_TIMEOUT_MS = 15_000;
@@ -27,12 +29,20 @@ export async function renderApp(scenario: Scenario): Promise<RenderedApp> {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const { hideSplashScreen } = device.adapters.systemUi;
   hideSplashScreen.mockClear();
-  render(<App adapters={device.adapters} config={config} />);
+  const { unmount } = render(<App adapters={device.adapters} config={config} />);
   await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
   await waitUntilIdle();
 
+  const store: AppStore = screen.UNSAFE_getByType(Provider).props.store;
+  // RTK Query starts a cache timer when a screen unmounts, and the timer would keep Jest alive.
+  registerCleanup(async () => {
+    unmount();
+    await waitUntilIdle();
+    store.dispatch(stopSession());
+  });
+
   return {
-    store: screen.UNSAFE_getByType(Provider).props.store,
+    store,
     navigate: async (name, params) => {
       const [scene] = screen.UNSAFE_root.findAll(({ props }) => props.route && props.navigation);
       act(() => scene?.props.navigation.navigate(name, params));

@@ -47,7 +47,7 @@ it('restores a whole state when the app is killed before it removes keys', async
   await logFind(scenario.store);
   jest.spyOn(scenario.device.storage, 'removeMany').mockReturnValueOnce(new Promise(() => null));
 
-  scenario.store.dispatch(exitFleet({ wasVoluntary: true }));
+  scenario.store.dispatch(exitFleet());
   const store = await restartStore(scenario, scenario.store);
 
   expect(selectDrafts(store.getState())).toHaveLength(1);

@@ -37,13 +37,17 @@ const selectCachedFinds = createSelector([selectCachedFindsById], findsById =>
 
 /** Every find of the fleet with pending operations applied, in no particular order. */
 export const selectFinds = createSelector(
-  [selectCachedFinds, selectPendingFindsById],
-  (cachedFinds, pendingFindsById): Find[] => {
+  [selectCachedFinds, selectCachedFindsById, selectPendingFindsById],
+  (cachedFinds, cachedFindsById, pendingFindsById): Find[] => {
     if (pendingFindsById.size === 0) {
       return cachedFinds;
     }
     const pendingFinds = [...pendingFindsById.values()].filter(find => find !== undefined);
-    return cachedFinds.filter(find => !pendingFindsById.has(find.id)).concat(pendingFinds);
+    // Logging a new find skips the pass over a large cache.
+    const unchangedFinds = [...pendingFindsById.keys()].some(findId => findId in cachedFindsById)
+      ? cachedFinds.filter(find => !pendingFindsById.has(find.id))
+      : cachedFinds;
+    return unchangedFinds.concat(pendingFinds);
   },
 );
 

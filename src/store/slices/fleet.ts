@@ -12,32 +12,38 @@ export interface FleetState {
   details: Fleet | null;
   /** Why the user has no fleet, until they enter one. */
   departure: Departure | null;
+  /** True from a request to leave or delete the fleet until the server refuses it. */
+  isLeaveRequested: boolean;
 }
 
-const initialState: FleetState = { details: null, departure: null };
+const initialState: FleetState = { details: null, departure: null, isLeaveRequested: false };
 
 export const fleetSlice = createSlice({
   name: 'fleet',
   initialState,
   reducers: {
-    fleetReceived: (_state, { payload }: PayloadAction<Fleet>) => ({
-      details: payload,
-      departure: null,
-    }),
+    fleetReceived: (state, { payload }: PayloadAction<Fleet>) => {
+      state.details = payload;
+      state.departure = null;
+    },
+    leaveRequestChanged: (state, { payload }: PayloadAction<boolean>) => {
+      state.isLeaveRequested = payload;
+    },
     /** Other slices also drop the fleet's data on this action. */
     fleetLeft: (_state, { payload }: PayloadAction<Departure>) => ({
-      details: null,
+      ...initialState,
       departure: payload,
     }),
   },
   selectors: {
     selectFleet: state => state.details,
     selectDeparture: state => state.departure,
+    selectIsLeaveRequested: state => state.isLeaveRequested,
   },
 });
 
-export const { fleetReceived, fleetLeft } = fleetSlice.actions;
-export const { selectFleet, selectDeparture } = fleetSlice.selectors;
+export const { fleetReceived, leaveRequestChanged, fleetLeft } = fleetSlice.actions;
+export const { selectFleet, selectDeparture, selectIsLeaveRequested } = fleetSlice.selectors;
 
 /** Display names by user id, of current and former members. */
 export const selectChefNames = createSelector([selectFleet], (fleet): Record<string, string> => {

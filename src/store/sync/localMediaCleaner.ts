@@ -1,15 +1,15 @@
+import { referencesMedia } from '../drafts/draft';
 import { getMediaDirectory, getMediaPath } from '../persistence/storageKeys';
 import { selectFindLookup, selectFindOperations } from '../selectors/finds';
 import { selectDraft, selectDraftsById } from '../slices/drafts';
 import { type LocalMedia, localMediaRemoved, selectLocalMediaById } from '../slices/localMedia';
 import type { RootState } from '../types';
-import { reportBackgroundError } from './reportBackgroundError';
 import type { SyncContext } from './syncContext';
 import { createWorker } from './worker';
 
 function isFileNeeded(state: RootState, file: LocalMedia): boolean {
-  const isInDraft =
-    selectDraft(state, file.findId)?.media.some(item => item.id === file.id) ?? false;
+  const draft = selectDraft(state, file.findId);
+  const isInDraft = draft !== undefined && referencesMedia(draft, file.id);
   const hasOperation = selectFindOperations(state).some(
     operation => operation.findId === file.findId,
   );
@@ -22,7 +22,7 @@ function isFileNeeded(state: RootState, file: LocalMedia): boolean {
 }
 
 /** The app can be killed between importing a file and storing its record, or before removing it. */
-async function removeUnrecordedFiles({ files, userId, getState }: SyncContext): Promise<void> {
+async function removeUnrecordedFiles({ files, userId, getState }: SyncContext): Promise<null> {
   const fileNames = await files.listDirectory(getMediaDirectory(userId));
   const recordedPaths = Object.values(selectLocalMediaById(getState())).map(file => file.path);
   await Promise.all(
@@ -31,6 +31,7 @@ async function removeUnrecordedFiles({ files, userId, getState }: SyncContext): 
       .filter(path => !recordedPaths.includes(path))
       .map(path => files.remove(path)),
   );
+  return null;
 }
 
 /** Deletes the local files that no draft, operation or upload needs any more. */
@@ -51,5 +52,6 @@ export function startLocalMediaCleaner(context: SyncContext): void {
   context.watch(selectFindLookup, triggerCleanup);
   context.watch(selectDraftsById, triggerCleanup);
   // It runs only at start, because later it could remove a file that the editor is importing.
-  void removeUnrecordedFiles(context).catch(reportBackgroundError).then(triggerCleanup);
+  const triggerSweep = createWorker(() => removeUnrecordedFiles(context), context.signal);
+  void triggerSweep().then(triggerCleanup);
 }

@@ -39,7 +39,7 @@ function expectDraftsWithFiles({ device }, store) {
 it('keeps unsent finds as drafts after leaving, also across a restart', async () => {
   const scenario = await startWithUnsentFinds();
 
-  scenario.store.dispatch(exitFleet({ wasVoluntary: true }));
+  scenario.store.dispatch(exitFleet());
 
   expectDraftsWithFiles(scenario, await restartStore(scenario, scenario.store));
   expect([...scenario.device.storage.values.keys()].join()).not.toContain(scenario.fleet.id);

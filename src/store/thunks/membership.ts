@@ -5,7 +5,7 @@ import { selectFind } from '../selectors/finds';
 import { selectUnsentFindIds } from '../selectors/syncStates';
 import { draftRemoved, draftStored, selectDrafts } from '../slices/drafts';
 import { selectFleetId } from '../slices/findCache';
-import { fleetLeft, fleetReceived, selectFleet } from '../slices/fleet';
+import { fleetLeft, fleetReceived, selectFleet, selectIsLeaveRequested } from '../slices/fleet';
 import { localMediaAdded, localMediaRemoved, selectLocalMediaById } from '../slices/localMedia';
 import { selectUser, userReceived } from '../slices/session';
 import type { AppThunk, RootState } from '../types';
@@ -35,7 +35,7 @@ export function detachDraft(draft: Draft): AppThunk<string> {
       dispatch(localMediaAdded({ id, findId, path: file.path, byteSize: file.byteSize }));
       return [{ id, kind, width, height, durationSec }];
     });
-    dispatch(draftStored({ ...draft, id: findId, media, original: null }));
+    dispatch(draftStored({ ...draft, id: findId, media, removedMedia: null, original: null }));
     dispatch(draftRemoved(draft.id));
     dispatch(localMediaRemoved(draft.media.map(item => item.id)));
     return findId;
@@ -43,7 +43,7 @@ export function detachDraft(draft: Draft): AppThunk<string> {
 }
 
 /** Clears the fleet's data from the phone and keeps unsent finds as drafts. */
-export function exitFleet({ wasVoluntary }: { wasVoluntary: boolean }): AppThunk {
+export function exitFleet(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const user = selectUser(state);
@@ -55,7 +55,7 @@ export function exitFleet({ wasVoluntary }: { wasVoluntary: boolean }): AppThunk
     dispatch(
       fleetLeft({
         fleetName: selectFleet(state)?.name ?? null,
-        wasVoluntary,
+        wasVoluntary: selectIsLeaveRequested(state),
         draftCount: drafts.length,
       }),
     );
@@ -67,7 +67,7 @@ export function exitFleet({ wasVoluntary }: { wasVoluntary: boolean }): AppThunk
 export function applyUser(user: User): AppThunk {
   return (dispatch, getState) => {
     if (selectFleetId(getState()) !== user.fleetId) {
-      dispatch(exitFleet({ wasVoluntary: false }));
+      dispatch(exitFleet());
     }
     dispatch(userReceived(user));
   };

@@ -76,7 +76,7 @@ function openAccount(account: Account): AppThunk<Promise<void>> {
     const userId = account.user.id;
     const accountData = await readAccountData(services.adapters.storage, userId);
     // Two overlapping sign-ins must not leave two sets of workers.
-    dispatch(stopSession());
+    services.session?.stop();
     dispatch(accountDataRestored(accountData));
     services.session = dispatch(
       startSessionRuntime(account, () => {
@@ -154,5 +154,8 @@ export function refreshAccount(): AppThunk<Promise<void>> {
 
 /** Stops background work without signing out, for when the app unmounts. */
 export function stopSession(): AppThunk {
-  return (_dispatch, _getState, { session }) => session?.stop();
+  return (dispatch, _getState, { session }) => {
+    session?.stop();
+    dispatch(baseApi.util.resetApiState());
+  };
 }
