@@ -36,6 +36,7 @@ test("shows the owner's find as a pin to a chef who joins with the code", async 
   await pressButton(page, 'Join fleet');
   await submitInviteCode(page, 'AAAAAAAA');
   await expect(page.getByText('No fleet with that code')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Invite code' }).click();
   await submitInviteCode(page, ` ${inviteCode.slice(0, 4)}-${inviteCode.slice(4)}`);
 
   await expect(page.getByRole('button', { name: 'Menton lemons, Produce' })).toBeVisible();

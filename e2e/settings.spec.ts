@@ -33,7 +33,7 @@ test('renders every screen dark after choosing Dark, also after a restart', asyn
   await phone.setDevice({ network: 'airplane' });
   await phone.restart();
 
-  await expect.poll(() => getBackgroundColor(page)).toBe(dark.mapLand);
+  await expect.poll(() => getBackgroundColor(page)).toBe(dark.surfaceMuted);
   for (const name of ['Logbook', 'Substitutes', 'Settings']) {
     await page.getByRole('tab', { name }).click();
     await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();

@@ -128,6 +128,20 @@ test('settings', async ({ page, phone, seededFleet, capture }) => {
   await capture('delete-account-owner');
 });
 
+test('sign out with a draft', async ({ page, phone, chef, capture }) => {
+  await phone.open(chef);
+  await pressButton(page, 'New find');
+  await page.getByRole('textbox', { name: 'Ingredient' }).fill('Saffron');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Save draft');
+  await phone.setDevice({ network: 'airplane' });
+  await openSettings(page);
+
+  await pressButton(page, 'Sign out');
+  await expect(page.getByText('You have 1 draft')).toBeVisible();
+  await capture('sign-out-draft');
+});
+
 test('delete account', async ({ page, phone, chef, capture }) => {
   await phone.open(chef);
   await openSettings(page);

@@ -39,7 +39,7 @@ export function SignOutSheet(sheetProps: SignOutSheetProps): ReactElement {
           message="This work is only on this phone. It is kept here until you sign in to this account again."
         />
       )}
-      <OfflineBanner message="You can't sign back in until you have a connection." />
+      <OfflineBanner message="Signing back in needs a connection." />
     </ConfirmRequestSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { pressButton } from '../../../test-utils/editorDriver';
 import { renderApp } from '../../../test-utils/renderApp';
 import { createScenario, type Scenario } from '../../../test-utils/scenario';
 
@@ -8,13 +9,9 @@ async function openFleetSettings(scenario: Scenario) {
   await scenario.waitUntilIdle();
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function pressInSheet(title: string, name: string) {
-  const sheet = (await screen.findAllByLabelText(title)).find(({ props }) => props['aria-modal']);
-  await userEvent.press(within(sheet ?? screen.root).getByRole('button', { name }));
+  const sheet = await screen.findByLabelText(title);
+  await userEvent.press(within(sheet).getByRole('button', { name }));
 }
 
 it('lists each member with their role and number of finds', async () => {
@@ -24,7 +21,7 @@ it('lists each member with their role and number of finds', async () => {
   await openFleetSettings(scenario);
 
   expect(screen.getByText('Owner · 0 finds')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Other Chef.*Member · 1 find/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Other Chef' })).toHaveTextContent(/Member · 1 find$/);
 });
 
 it("shows a member none of the owner's controls", async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test-utils/editorDriver';
 import { renderApp } from '../../../test-utils/renderApp';
 import { createScenario, type Scenario } from '../../../test-utils/scenario';
 import { selectChefNames } from '../../store/slices/fleet';
@@ -9,10 +10,6 @@ async function openSettings(scenario: Scenario) {
   const app = await renderApp(scenario);
   await app.navigate('Tabs', { screen: 'Settings' });
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function getAiSwitch() {

@@ -1,10 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test-utils/editorDriver';
 import { renderApp } from '../../../test-utils/renderApp';
 import { createScenario, type Scenario } from '../../../test-utils/scenario';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openCodeEntry() {
   const scenario = await createScenario({ isSignedIn: false });

@@ -2,7 +2,7 @@ import { isInternalError, isOutage, toApiFailure } from '../../services/apiFailu
 import type { Fleet, Schemas } from '../../services/apiTypes';
 import { fleetApi } from '../api/fleetApi';
 import { requireSession } from '../services';
-import { fleetReceived, selectFleet } from '../slices/fleet';
+import { fleetReceived, leaveRequestChanged, selectFleet } from '../slices/fleet';
 import { selectUser } from '../slices/session';
 import type { AppThunk, RootState } from '../types';
 import { enterFleet, exitFleet } from './membership';
@@ -95,6 +95,7 @@ export function removeMember(fleetId: string, userId: string): AppThunk<Promise<
 /** Records the intent first, because a sync can learn of the departure before `request` ends. */
 function awaitDeparture(request: { unwrap: () => Promise<unknown> }): AppThunk<Promise<void>> {
   return async dispatch => {
+    dispatch(leaveRequestChanged(true));
     try {
       await dispatch(awaitFleetRequest(request));
     } catch (error) {
@@ -103,11 +104,12 @@ function awaitDeparture(request: { unwrap: () => Promise<unknown> }): AppThunk<P
       if (failure.code !== 'fleet_not_found') {
         const isOutcomeUnknown = isOutage(failure) || isInternalError(failure);
         if (!isOutcomeUnknown) {
+          dispatch(leaveRequestChanged(false));
         }
         throw error;
       }
     }
-    dispatch(exitFleet({ wasVoluntary: true }));
+    dispatch(exitFleet());
   };
 }
 
