@@ -36,10 +36,10 @@ export function startRecordSync(context: SyncContext): RecordSync {
     if (isRefreshDue) {
       await pullUser(context);
       dispatch(reachabilityChanged(true));
-      await pullFleet(context);
     }
     await sendOutbox();
     if (isRefreshDue) {
+      await pullFleet(context);
       await pullExploredEntries(context);
     }
     // A poll must notice a dead link soon. A refresh has just proved the link, so it can wait.
