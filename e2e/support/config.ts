@@ -6,6 +6,22 @@ import { SCREENS } from './screens';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each new context would spend a second of CPU time on an address bar that nobody sees.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the entries that affect these tests.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ||
@@ -40,7 +56,9 @@ export function createSharedConfig(): PlaywrightTestConfig {
         executablePath: findChromium(),
         args: [
           '--disable-background-networking',
+          `--disable-features=${DISABLED_FEATURES.join(',')}`,
           '--disable-gpu',
+          '--no-proxy-server',
           '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
         ],
       },

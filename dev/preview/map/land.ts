@@ -1,10 +1,12 @@
 import { Bounds, CRS, type LatLngBounds, latLngBounds, type Point } from 'leaflet';
 import { feature } from 'topojson-client';
 import type { GeometryObject, Topology } from 'topojson-specification';
-import coarseWorldUrl from 'world-atlas/land-50m.json?url';
+import coarseWorldUrl from 'world-atlas/land-110m.json?url';
+import mediumWorldUrl from 'world-atlas/land-50m.json?url';
 import fineWorldUrl from 'world-atlas/land-10m.json?url';
 import coastlinesUrl from './coastlines.json?url';
 
+const MEDIUM_WORLD_MIN_ZOOM = 3.5;
 const FINE_WORLD_MIN_ZOOM = 6;
 const COASTLINE_MIN_ZOOM = 8;
 
@@ -60,12 +62,19 @@ function loadLayers(url: string): Promise<LandLayer[]> {
   return layers;
 }
 
+function getWorldUrl(zoom: number): string {
+  if (zoom < MEDIUM_WORLD_MIN_ZOOM) {
+    return coarseWorldUrl;
+  }
+  return zoom < FINE_WORLD_MIN_ZOOM ? mediumWorldUrl : fineWorldUrl;
+}
+
 /** Returns the layers that draw a view, bottom first. It loads the world only when needed. */
 export async function loadLand(viewBounds: LatLngBounds, zoom: number): Promise<LandLayer[]> {
   const coastlines = zoom < COASTLINE_MIN_ZOOM ? [] : await loadLayers(coastlinesUrl);
   if (coastlines.some(layer => layer.bounds?.contains(viewBounds))) {
     return coastlines;
   }
-  const world = await loadLayers(zoom < FINE_WORLD_MIN_ZOOM ? coarseWorldUrl : fineWorldUrl);
+  const world = await loadLayers(getWorldUrl(zoom));
   return [...world, ...coastlines];
 }

@@ -16,7 +16,7 @@
   small {
     position: absolute;
     right: 0;
-    bottom: 1px;
+    bottom: calc(var(--inset-bottom, env(safe-area-inset-bottom)) / 2);
     left: 0;
     font: 8px/10px PlusJakartaSans-Medium;
     text-align: center;
