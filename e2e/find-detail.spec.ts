@@ -33,6 +33,7 @@ test("deletes the chef's own find", async ({ page, phone, chef }) => {
   await page.getByRole('button', { name: 'Delete' }).click();
   await page.getByRole('button', { name: 'Delete find' }).click();
 
+  await expect(page.getByRole('alert')).toHaveText('Find deleted');
   await expect(page.getByText('Your logbook is empty')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect.poll(() => chef.listFinds()).toEqual([]);

@@ -69,6 +69,9 @@ test('keeps the scroll position of a long, virtualised tab', async ({ page, phon
   await page.getByRole('tab', { name: 'Visits' }).click();
   await expect(page.getByText('Your logbook is empty')).toBeVisible();
   await page.getByRole('tab', { name: 'My finds' }).click();
+  await expect.poll(async () => (await row.boundingBox())?.y).toBeCloseTo(expectedTop, -1);
+  await row.click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect.poll(async () => (await row.boundingBox())?.y).toBeCloseTo(expectedTop, -1);
 });

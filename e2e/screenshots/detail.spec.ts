@@ -118,3 +118,15 @@ test('a video that cannot be played', async ({ page, phone, chef, capture }) => 
   await expect(page.getByText("Couldn't play this video")).toBeVisible();
   await capture('video-failed');
 });
+
+test('a photo under the media hold', async ({ page, phone, chef, capture }) => {
+  await phone.open(chef);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: 'Hold photos and videos' }).click();
+  await chef.createFind({ photos: ['lemons', 'limes'] });
+  await phone.returnToForeground();
+  await openOwnFind(page, 'Menton lemons');
+
+  await expect(page.getByRole('button', { name: 'Tap to load the full photo' })).toBeVisible();
+  await capture('held-photo', { withSmallScreen: true });
+});

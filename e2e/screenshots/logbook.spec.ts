@@ -1,3 +1,4 @@
+import { getButton, getInput, openEditor, pressSheetButton } from '../editorActions';
 import { getLogbookRows, openLogbook, searchLogbook } from '../support/logbook';
 import { expect, test } from '../support/screenshotFixtures';
 
@@ -18,7 +19,10 @@ test('tabs and search', async ({ page, phone, seededFleet, capture }) => {
 
   await page.getByRole('tab', { name: 'My finds' }).click();
   await searchLogbook(page, 'ask');
-  await capture('my-finds-search', { withSmallScreen: true });
+  await capture('match-in-another-tab');
+
+  await page.getByRole('tab', { name: 'Explored' }).click();
+  await capture('explored-search', { withSmallScreen: true });
 
   await searchLogbook(page, 'durian');
   await expect(page.getByText('No matches')).toBeVisible();
@@ -43,7 +47,7 @@ test('empty, then offline with a pending visit', async ({ page, phone, chef, cap
   await getLogbookRows(page).filter({ hasText: 'scallops' }).click();
   await phone.setDevice({ network: 'airplane' });
   await page.getByRole('button', { name: "It wasn't there" }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await capture('offline-longest-text');
 
   await page.getByRole('tab', { name: 'Visits' }).click();
@@ -60,4 +64,25 @@ test('before the first download', async ({ page, phone, chef, capture }) => {
   await phone.setDevice({ network: 'airplane' });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('not-downloaded');
+});
+
+test('a draft and a pending find', async ({ page, phone, seededFleet, capture }) => {
+  await phone.open(seededFleet.alex);
+  await openLogbook(page);
+  await expect(page.getByText(/\d+ ports/)).toBeVisible();
+  await phone.setDevice({ network: 'airplane' });
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await openEditor(page);
+  await getInput(page, 'Ingredient').fill('Bottarga');
+  await page.getByRole('radio', { name: 'Seafood' }).click();
+  await getButton(page, 'Log find').click();
+  await openEditor(page);
+  await getInput(page, 'Ingredient').fill('Wild fennel');
+  await getButton(page, 'Close').click();
+  await pressSheetButton(page, 'Save draft');
+  await openLogbook(page);
+  await capture('draft-and-pending');
+
+  await getLogbookRows(page).filter({ hasText: 'Bottarga' }).click();
+  await capture('pending-find-detail');
 });

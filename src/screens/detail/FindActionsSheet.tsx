@@ -78,7 +78,7 @@ export function FindActionsSheet({ find, isOpen, onClose }: FindActionsSheetProp
         isOpen={isConfirmingDeletion}
         onClose={() => setIsConfirmingDeletion(false)}
         title="Delete this find?"
-        message={`${find.ingredient} goes from the fleet's map and logbooks, with its photos and visits. This can't be undone.`}
+        message="It will be removed for the whole fleet, with its photos and visits. This can't be undone."
         actions={[
           {
             label: 'Delete find',

@@ -178,6 +178,16 @@ describe('visits', () => {
     );
   });
 
+  it('withdraws the offer of a note on leaving the find', async () => {
+    await openFind();
+    await pressButton('Confirm visit');
+    await screen.findByRole('button', { name: 'Add a note' });
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Add a note' })).toBeNull());
+  });
+
   it('removes a visit', async () => {
     const { find } = await openVisitedFind();
 

@@ -32,6 +32,8 @@ export function MediaCarousel({ find, height }: MediaCarouselProps): ReactElemen
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const carouselRef = useRef<CarouselRef>(null);
+  // The release that ends a drag must not count as a tap on the slide.
+  const isMovingRef = useRef(false);
   const [currentIndex, setCurrentIndex] = useState(0);
   const { media, category } = find;
 
@@ -39,7 +41,11 @@ export function MediaCarousel({ find, height }: MediaCarouselProps): ReactElemen
     const slideProps = {
       category,
       position: `${index + 1} of ${media.length}`,
-      onOpen: () => navigation.navigate('MediaViewer', { findId: find.id, index }),
+      onOpen: () => {
+        if (!isMovingRef.current) {
+          navigation.navigate('MediaViewer', { findId: find.id, index });
+        }
+      },
     };
     return (
       <View className="flex-1">
@@ -64,7 +70,11 @@ export function MediaCarousel({ find, height }: MediaCarouselProps): ReactElemen
         overscrollEnabled={false}
         renderWindowSize={RENDERED_SLIDE_COUNT}
         onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setCurrentIndex}
+        onScrollStart={() => (isMovingRef.current = true)}
+        onSnapToItem={index => {
+          isMovingRef.current = false;
+          setCurrentIndex(index);
+        }}
       />
       {media.length > 1 && (
         <Pressable

@@ -77,7 +77,7 @@ export function VisitSheet({ visit, onDone }: VisitSheetProps): ReactElement {
         isOpen={step === 'removing'}
         onClose={keepEditing}
         title="Remove this visit?"
-        message="The visit and its note go from your logbook and from this find."
+        message="The visit and its note will be removed from this find and your logbook."
         actions={[
           {
             label: 'Remove',

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CircleOff from 'lucide-react-native/icons/circle-off';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAdapters } from '../../adapters/DeviceAdapters';
-import { useToast } from '../../components/Toast';
+import { useDismissToast, useToast } from '../../components/Toast';
 import type { Find, Visit } from '../../services/apiTypes';
 import { STORAGE_FAILURE_MESSAGE } from '../../services/failureMessages';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -25,7 +26,21 @@ export interface VisitActions {
   stopEditing: () => void;
 }
 
+/** A toast's "Add a note" opens this screen's sheet, so it must not outlive the screen. */
+function useToastDismissalOnLeave(): void {
+  const navigation = useNavigation();
+  const dismissToast = useDismissToast();
+  useEffect(() => {
+    const removers = [
+      navigation.addListener('blur', dismissToast),
+      navigation.addListener('beforeRemove', dismissToast),
+    ];
+    return () => removers.forEach(remove => remove());
+  }, [dismissToast, navigation]);
+}
+
 export function useVisitActions(find: Find): VisitActions {
+  useToastDismissalOnLeave();
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
   const { haptics } = useAdapters();

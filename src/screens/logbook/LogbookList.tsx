@@ -1,7 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, RefreshControl } from 'react-native';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  RefreshControl,
+  View,
+} from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import type { LogbookTab } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -15,7 +20,7 @@ const GUTTER = 20;
 const NO_POSITION_ANCHORING = { disabled: true };
 
 /** Rows differ in height and are measured only when drawn, so a pixel offset alone would drift. */
-export interface ScrollPosition {
+interface ScrollPosition {
   index: number;
   viewOffset: number;
   /** The position means nothing in the results of another filter. */
@@ -26,14 +31,17 @@ interface LogbookListProps {
   tab: LogbookTab;
   rows: LogbookRow[];
   filter: LogbookFilter;
-  /** Outlives the list, which is mounted anew for each tab. */
-  scrollPositions: Map<LogbookTab, ScrollPosition>;
   download: LogbookDownload;
   header: ReactElement;
   emptyState: ReactElement;
 }
 
-export function LogbookList(props: LogbookListProps): ReactElement {
+interface TabListProps extends LogbookListProps {
+  /** Outlives the list, which is mounted anew for each tab. */
+  scrollPositions: Map<LogbookTab, ScrollPosition>;
+}
+
+function TabList(props: TabListProps): ReactElement {
   const { tab, rows, filter, scrollPositions, download, header, emptyState } = props;
   const { colors } = useTheme();
   const bottomClearance = useBottomClearance();
@@ -95,5 +103,22 @@ export function LogbookList(props: LogbookListProps): ReactElement {
         />
       }
     />
+  );
+}
+
+/**
+ * A navigator can collapse a hidden screen, where a mounted FlashList would measure its rows as
+ * empty and lose its offset. Mounting it again restores the stored position.
+ */
+export function LogbookList(props: LogbookListProps): ReactElement {
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [scrollPositions] = useState(() => new Map<LogbookTab, ScrollPosition>());
+  return (
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setIsCollapsed(nativeEvent.layout.height === 0)}
+    >
+      {!isCollapsed && <TabList key={props.tab} scrollPositions={scrollPositions} {...props} />}
+    </View>
   );
 }

@@ -1,14 +1,14 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { LogbookTab, TabParamList } from '../../navigation/routes';
+import type { TabParamList } from '../../navigation/routes';
 import { CategoryFilter } from './CategoryFilter';
-import { LogbookList, type ScrollPosition } from './LogbookList';
+import { LogbookList } from './LogbookList';
 import { LogbookPlaceholder } from './LogbookPlaceholder';
 import { LogbookTitle } from './LogbookTitle';
 import { NoMatches } from './NoMatches';
@@ -26,7 +26,6 @@ export function LogbookScreen({
   const tab = route.params?.tab ?? 'finds';
   const logbook = useLogbook(tab);
   const { filter, matchCounts, download } = logbook;
-  const [scrollPositions] = useState(() => new Map<LogbookTab, ScrollPosition>());
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const { width, height, fontScale } = useWindowDimensions();
@@ -64,11 +63,9 @@ export function LogbookScreen({
         </View>
       </View>
       <LogbookList
-        key={tab}
         tab={tab}
         rows={logbook.rows}
         filter={filter}
-        scrollPositions={scrollPositions}
         download={download}
         header={
           <View className="pt-1">
