@@ -1,0 +1,2 @@
+// `npx react-native-asset` links these into both native projects.
+module.exports = { assets: ['./assets/fonts'] };
