@@ -10,7 +10,9 @@ type JsonBody<Message> = Message extends { content: { 'application/json': infer 
 type SuccessBody<Operation> = Operation extends { responses: infer Responses }
   ? JsonBody<Responses[keyof Responses & (200 | 201)]>
   : never;
-type Result<Operation> = [SuccessBody<Operation>] extends [never] ? void : SuccessBody<Operation>;
+type Result<Operation> = [SuccessBody<Operation>] extends [never]
+  ? undefined
+  : SuccessBody<Operation>;
 
 interface Exchange {
   database: Database;

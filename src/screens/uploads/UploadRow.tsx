@@ -46,7 +46,7 @@ export function UploadRow({ upload, onRemove }: UploadRowProps): ReactElement {
   const requestRemoval = (): void =>
     onRemove({
       title: `Remove this ${item.kind}?`,
-      message: `It is taken off ${find.ingredient} and deleted from Quayside on this phone. The find goes to your fleet without it.`,
+      message: `It is deleted, and “${find.ingredient}” goes to your fleet without it.`,
       actionLabel: `Remove ${item.kind}`,
       action: removeUpload(upload),
     });

@@ -38,7 +38,7 @@ export function VisitNoteForm({
         label="Note"
         hint={
           replacement &&
-          `You already have a visit on ${formatShortDate(replacement.visitDate)}. This note goes on that one.`
+          `This goes on the visit you confirmed on ${formatShortDate(replacement.visitDate)}.`
         }
         error={error}
         lengthLimit={MAX_NOTE_LENGTH}

@@ -177,6 +177,21 @@ describe('deleting the account', () => {
     expect(listUserData(scenario)).toEqual([]);
   });
 
+  it('is not reported as an expired session when a sync gets its 401 first', async () => {
+    const scenario = await startSyncScenario();
+    const { store, network } = scenario;
+    network.intercept('DELETE /me', async forward => {
+      const response = await forward();
+      await store.dispatch(refreshAccount());
+      return response;
+    });
+
+    await store.dispatch(deleteAccount());
+
+    expect(listUserData(scenario)).toEqual([]);
+    expect(selectHasSessionExpired(store.getState())).toBe(false);
+  });
+
   it('erases nothing when the session had merely expired', async () => {
     const scenario = await startWithStalledFind();
     const expectedData = listUserData(scenario);

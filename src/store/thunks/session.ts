@@ -53,8 +53,13 @@ function endSession({ hasExpired }: { hasExpired: boolean }): AppThunk<Promise<v
 
 /** Removes everything that the phone holds for an account that the server has deleted. */
 function eraseAccount(userId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { adapters: { storage, files } }) => {
-    await dispatch(endSession({ hasExpired: false }));
+  return async (dispatch, _getState, { adapters: { storage, files }, session }) => {
+    if (session?.userId === userId) {
+      await dispatch(endSession({ hasExpired: false }));
+    } else if (!session) {
+      // A concurrent request got its 401 first, and reported the session as expired.
+      dispatch(sessionEnded({ hasExpired: false }));
+    }
     await removeKeys(storage, await listKeys(storage, getUserKeyPrefix(userId)));
     await files.remove(getUserDirectory(userId));
   };
@@ -127,7 +132,7 @@ export function signOut(): AppThunk<Promise<void>> {
 /** Deletes the account on the server, then everything that the phone holds for it. */
 export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
-    const { token, userId, refresh } = requireSession(services);
+    const { token, userId, signal, refresh } = requireSession(services);
     const isRepeat = selectIsDeletionUnconfirmed(getState());
     try {
       // The session's own client would abort this request when a concurrent one gets its 401.
@@ -135,7 +140,7 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     } catch (error) {
       const failure = toApiFailure(error);
       if (!(isRepeat && failure.status === 401)) {
-        if (isOutage(failure) || isInternalError(failure)) {
+        if (!signal.aborted && (isOutage(failure) || isInternalError(failure))) {
           dispatch(deletionUnconfirmedChanged(true));
         }
         // GET /me reveals whether the account and the session still exist.
