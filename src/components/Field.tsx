@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -15,6 +16,7 @@ export interface FieldProps {
 
 /** The label above a form control, and its hint or error below. */
 export function Field({ label, labelAccessory, hint, error, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <View className="flex-row items-center justify-between gap-3">

@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +39,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return (
     <View className="rounded-t-sheet border-t border-floating-border bg-background" style={style} />
+  );
+}
+
+/** VoiceOver ignores only a modal view's siblings, and this view is the navigator's sibling. */
+function Container({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.passThrough]}>
+      {children}
+    </View>
   );
 }
 
@@ -92,6 +101,7 @@ export function Sheet({
       maxDynamicContentSize={windowHeight - topInset}
       snapPoints={isFullHeight ? FILL_SNAP_POINTS : undefined}
       enableContentPanningGesture={!isFullHeight}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -105,4 +115,4 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, passThrough: { pointerEvents: 'box-none' } });
