@@ -2,7 +2,9 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { createUser } from '../../test-utils/accounts.js';
 import { insertUsage, readSampleImage, useAiServer } from '../../test-utils/ai-server.js';
+import { holdConversions } from '../../test-utils/processing-queue.js';
 import { createAiClient } from '../ai/ai-client.js';
+import { MAX_RUNNING_COUNT, MAX_WAITING_COUNT } from '../media/processing/processing-queue.js';
 
 const SHORT_DEADLINE_MS = 300;
 const EXIF_ROTATE_90 = 6;
@@ -136,6 +138,12 @@ it('allows the 200th analysis of a day and refuses the 201st', async () => {
     code: 'daily_limit_reached',
     retryAt: expect.any(String),
   });
+});
+
+it('answers 503 while the conversion queue is full', async () => {
+  holdConversions('photo', MAX_RUNNING_COUNT + MAX_WAITING_COUNT);
+
+  expect((await analyse(lemons)).status).toBe(503);
 });
 
 it('answers ai_not_configured without a key', async () => {

@@ -1,5 +1,6 @@
 import { type AiCallContext, type AiFeature, runAiFeature } from '../ai/ai-feature.js';
 import { ApiError } from '../common/api-error.js';
+import { queueConversion } from '../media/processing/processing-queue.js';
 import { prepareImage } from './analysis-image.js';
 import { createAnalysisPrompt } from './analysis-prompt.js';
 import type { PhotoAnalysis, PhotoAnalysisRequest } from './analysis.schemas.js';
@@ -14,7 +15,9 @@ export async function analysePhoto(
   context: AiCallContext,
   { imageBase64, ...hints }: PhotoAnalysisRequest,
 ): Promise<PhotoAnalysis> {
-  const jpeg = await prepareImage(Buffer.from(imageBase64, 'base64'));
+  const jpeg = await queueConversion('photo', () =>
+    prepareImage(Buffer.from(imageBase64, 'base64')),
+  );
   const prompt = createAnalysisPrompt(jpeg, hints);
   return runAiFeature(context, ANALYSIS_FEATURE, prompt, ({ output, model }) => {
     if (output.ingredient === null) {

@@ -11,6 +11,8 @@ export function registerRoutes(app: Express, routes: Route[], dependencies: Depe
     const parseJson = promisify(express.json({ limit: route.bodyLimit ?? DEFAULT_BODY_LIMIT }));
 
     app[route.method](expressPath, async (request, response) => {
+      // iOS would otherwise keep tokens, fleet data and errors in its HTTP cache after sign-out.
+      response.setHeader('Cache-Control', 'no-store');
       const readBody = async (): Promise<unknown> => {
         await parseJson(request, response);
         return request.body;
@@ -19,8 +21,7 @@ export function registerRoutes(app: Express, routes: Route[], dependencies: Depe
       if (route.binary) {
         return;
       }
-      // iOS would otherwise keep tokens and fleet data in its HTTP cache after sign-out.
-      response.status(getSuccessStatus(route)).setHeader('Cache-Control', 'no-store');
+      response.status(getSuccessStatus(route));
       if (route.response) {
         response.json(result);
       } else {

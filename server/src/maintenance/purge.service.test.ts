@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createUser } from '../../test-utils/accounts.js';
 import {
   createFleetWithFind,
@@ -68,6 +68,14 @@ describe('deleted finds', () => {
     expect(files.length > filesBefore.length).toBe(isKept);
   });
 
+  it('keeps a find that is old but not deleted', async () => {
+    const { member, find } = await createFleetWithFind(server, { createdAt: addDays(-400) });
+
+    await runPurge();
+
+    expect(await getFind(server, member, find)).toEqual(find);
+  });
+
   it('still reports a purged find to a phone that was off', async () => {
     const fleet = await createFleetWithFind(server);
     await deleteFindDaysAgo(fleet, 31);
@@ -96,6 +104,24 @@ it('empties a deletion queue that is longer than one batch', async () => {
   await runPurge();
 
   expect(await getManager().count(FileDeletion)).toBe(0);
+});
+
+it('deletes the files that are queued behind an undeletable one', async () => {
+  const deletions = Array.from({ length: 150 }, () => ({ storageKey: randomUUID() }));
+  await getManager().insert(FileDeletion, deletions);
+  await getManager().insert(FileDeletion, { storageKey: 'undeletable' });
+  const deletePrefix = vi
+    .spyOn(server.dependencies.storage, 'deletePrefix')
+    .mockImplementation(async prefix => {
+      if (prefix === 'undeletable') {
+        throw new Error('Permission denied');
+      }
+    });
+  onTestFinished(() => deletePrefix.mockRestore());
+
+  await runPurge();
+
+  expect(await getManager().find(FileDeletion)).toMatchObject([{ storageKey: 'undeletable' }]);
 });
 
 describe('upload fragments', () => {

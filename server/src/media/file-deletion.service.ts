@@ -36,13 +36,17 @@ export async function deleteQueuedFiles(dependencies: Dependencies): Promise<boo
     order: { createdAt: 'DESC' },
     take: DELETION_BATCH_SIZE,
   });
-  const prefixes = deletions.map(deletion => deletion.storageKey);
-  try {
-    await Promise.all(prefixes.map(prefix => storage.deletePrefix(prefix)));
-  } catch (error) {
-    logger.error({ err: error }, 'Deleting queued files failed');
-    return false;
+  const deletedPrefixes: string[] = [];
+  const results = await Promise.allSettled(
+    deletions.map(async ({ storageKey }) => {
+      await storage.deletePrefix(storageKey);
+      deletedPrefixes.push(storageKey);
+    }),
+  );
+  const failure = results.find(result => result.status === 'rejected');
+  if (failure) {
+    logger.error({ err: failure.reason }, 'Deleting queued files failed');
   }
-  await dataSource.manager.delete(FileDeletion, { storageKey: In(prefixes) });
-  return prefixes.length === DELETION_BATCH_SIZE;
+  await dataSource.manager.delete(FileDeletion, { storageKey: In(deletedPrefixes) });
+  return deletions.length === DELETION_BATCH_SIZE && deletedPrefixes.length > 0;
 }

@@ -8,3 +8,5 @@ export const MAX_BYTE_SIZE_BY_KIND: Record<MediaKind, number> = {
 };
 export const MAX_PHOTO_PIXEL_COUNT = 100_000_000;
 export const MAX_VIDEO_DURATION_SEC = 30;
+/** The app sends a 150 MiB video in 75 slices, and each lost connection adds a fragment. */
+export const MAX_FRAGMENT_COUNT = 2000;

@@ -44,6 +44,5 @@ export const uploadTargetSchema = z
 export const mediaVariantSchema = z.enum(['thumbnail', 'full', 'full.mp4']);
 
 export type MediaKind = z.infer<typeof mediaKindSchema>;
-export type MediaItemResponse = z.infer<typeof mediaItemSchema>;
 export type NewMediaItem = z.infer<typeof newMediaItemSchema>;
 export type MediaVariant = z.infer<typeof mediaVariantSchema>;

@@ -13,6 +13,7 @@ import { MediaItem } from './media-item.entity.js';
 import { getFileKey, getFragmentPrefix } from './media-storage.js';
 import { processMedia } from './processing/process-media.js';
 import type { ProcessedMedia } from './processing/processed-media.js';
+import { queueConversion } from './processing/processing-queue.js';
 import { awaitStorage, type MediaStorage } from './storage/file-storage.js';
 import { withTemporaryDirectory } from './temporary-directory.js';
 import { abandonUpload, loadOwnMediaItem } from './upload.service.js';
@@ -85,7 +86,7 @@ async function acceptUpload(
 ): Promise<void> {
   let media: ProcessedMedia;
   try {
-    media = await storeProcessedFiles(dependencies.storage, item);
+    media = await queueConversion(item.kind, () => storeProcessedFiles(dependencies.storage, item));
   } catch (error) {
     if (error instanceof ApiError && error.status < 500) {
       await abandonUpload(dependencies.dataSource, find, item.storageKey);

@@ -6,6 +6,7 @@ import {
   patchFind,
 } from '../../test-utils/finds.js';
 import { createPhoto, createVideo } from '../../test-utils/media-files.js';
+import { holdConversions } from '../../test-utils/processing-queue.js';
 import { useTestServer } from '../../test-utils/test-server.js';
 import {
   createPendingFind,
@@ -20,6 +21,9 @@ import {
   startStalledPatch,
   uploadFile,
 } from '../../test-utils/uploads.js';
+import { MediaItem } from './media-item.entity.js';
+import { MAX_FRAGMENT_COUNT } from './media-limits.js';
+import { MAX_RUNNING_COUNT, MAX_WAITING_COUNT } from './processing/processing-queue.js';
 
 const server = useTestServer();
 const MEGABYTE = 1024 * 1024;
@@ -85,12 +89,35 @@ describe('PATCH /uploads/{uploadId}', () => {
     expect(response.body.code).toBe('payload_too_large');
   });
 
-  it('rejects a request without Upload-Offset', async () => {
+  it.each([
+    ['no Upload-Offset', request => request.unset('Upload-Offset')],
+    ['a malformed Upload-Offset', request => request.set('Upload-Offset', '-1')],
+    ['no Tus-Resumable', request => request.unset('Tus-Resumable')],
+    ['another tus version', request => request.set('Tus-Resumable', '0.2.2')],
+    ['another Content-Type', request => request.type('image/jpeg')],
+  ])('rejects %s in the error format', async (_description, alterRequest) => {
     const { author, uploadUrl } = await createPartialUpload();
 
-    const response = await patchUpload(server, author, uploadUrl, photo).unset('Upload-Offset');
+    const response = await alterRequest(patchUpload(server, author, uploadUrl, photo));
 
-    expect(response.status).toBe(400);
+    expect([response.status, response.body.code]).toEqual([400, 'validation_failed']);
+  });
+
+  it('accepts the X-Forwarded-Proto list of two proxies', async () => {
+    const { author, uploadUrl } = await createPartialUpload();
+    const request = patchUpload(server, author, uploadUrl, photo.subarray(100), 100);
+
+    expect((await request.set('X-Forwarded-Proto', 'https, http')).status).toBe(204);
+  });
+
+  it('restarts an upload that has too many fragments', async () => {
+    const { author, item, uploadUrl } = await createPartialUpload();
+    const fragmentKeys = Array(MAX_FRAGMENT_COUNT).fill('key');
+    await server.dependencies.dataSource.manager.update(MediaItem, item.id, { fragmentKeys });
+
+    await patchUpload(server, author, uploadUrl, photo.subarray(100), 100).expect(409);
+
+    expect((await uploadFile(server, author, item, photo)).body.status).toBe('published');
   });
 
   it('is 410 once the find is deleted', async () => {
@@ -157,6 +184,16 @@ describe('POST /media/{mediaId}/complete', () => {
 
     expect((await postComplete(server, author, item)).body.code).toBe('upload_incomplete');
     expect(await getUploadOffset(server, author, uploadUrl)).toBe(100);
+  });
+
+  it('answers 503 while the conversion queue is full, and keeps the upload', async () => {
+    const { author, item } = await createPendingFind(server);
+    const conversions = holdConversions('photo', MAX_RUNNING_COUNT + MAX_WAITING_COUNT);
+
+    expect((await uploadFile(server, author, item, photo)).status).toBe(503);
+
+    await conversions.release();
+    expect((await postComplete(server, author, item)).body.status).toBe('published');
   });
 
   it('accepts a new file of the same size after a refusal', async () => {

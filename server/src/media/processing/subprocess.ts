@@ -4,7 +4,7 @@ import { ApiError, type ErrorCode } from '../../common/api-error.js';
 import type { ProcessedMedia } from './processed-media.js';
 
 /** A valid file takes a few seconds at most. */
-const PROCESSING_TIMEOUT_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 60_000;
 const ENTRY_URL = new URL('./subprocess-main.js', import.meta.url);
 
 export type SubprocessResult = ProcessedMedia | { code: ErrorCode; message: string };
@@ -17,17 +17,18 @@ export async function processInSubprocess(
   format: 'heic' | 'video',
   sourcePath: string,
   outputDirectory: string,
+  timeoutMs: number = DEFAULT_TIMEOUT_MS,
 ): Promise<ProcessedMedia> {
   const child = fork(ENTRY_URL, [format, sourcePath, outputDirectory], {
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    timeout: PROCESSING_TIMEOUT_MS,
+    timeout: timeoutMs,
     killSignal: 'SIGKILL',
   });
   let result: SubprocessResult | undefined;
   child.once('message', (message: SubprocessResult) => (result = message));
   const [exitCode, signal] = await once(child, 'close');
   if (child.killed) {
-    throw new ApiError('file_unreadable', `Processing exceeded ${PROCESSING_TIMEOUT_MS} ms.`);
+    throw new ApiError('file_unreadable', `Processing exceeded ${timeoutMs} ms.`);
   }
   if (!result) {
     throw new Error(`The ${format} subprocess ended with ${signal ?? exitCode} and no result.`);
