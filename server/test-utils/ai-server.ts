@@ -3,6 +3,7 @@ import { afterAll, beforeEach } from 'vitest';
 import { type AiStandIn, startAiStandIn } from '../dev/ai-stand-in/ai-stand-in.js';
 import { createAiClient } from '../src/ai/ai-client.js';
 import { DailyUsage } from '../src/ai/daily-usage.entity.js';
+import { formatUtcDate } from '../src/common/utc-date.js';
 import { type TestServer, useTestServer } from './test-server.js';
 
 /** Runs the app against its own stand-in, which each test starts in normal mode with no requests. */
@@ -26,6 +27,6 @@ export function readSampleImage(fileName: string) {
 export function insertUsage(server: TestServer, usage: Omit<DailyUsage, 'usageDate'>, daysAgo = 0) {
   const date = new Date();
   date.setUTCDate(date.getUTCDate() - daysAgo);
-  const usageDate = date.toISOString().slice(0, 'YYYY-MM-DD'.length);
+  const usageDate = formatUtcDate(date);
   return server.dependencies.dataSource.manager.insert(DailyUsage, { ...usage, usageDate });
 }

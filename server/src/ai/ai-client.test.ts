@@ -1,4 +1,4 @@
-import { afterAll, afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { startAiStandIn } from '../../dev/ai-stand-in/ai-stand-in.js';
 import { createSubstitutesPrompt } from '../substitutes/substitutes-prompt.js';
 import { createAiClient } from './ai-client.js';
@@ -55,6 +55,15 @@ it.each(['timeout', 'long_retry_after'] as const)('ends mode %s at the deadline'
   const reply = generate({ deadlineMs: SHORT_DEADLINE_MS });
 
   await expect(reply).rejects.toMatchObject({ reason: 'timeout' });
+});
+
+it('sets a deadline of 20 seconds by default', async () => {
+  const createTimeoutSignal = vi.spyOn(AbortSignal, 'timeout');
+  onTestFinished(() => createTimeoutSignal.mockRestore());
+
+  await generate();
+
+  expect(createTimeoutSignal).toHaveBeenCalledWith(20_000);
 });
 
 it('classifies a closed port as unreachable', async () => {

@@ -1,5 +1,6 @@
 import type { DataSource } from 'typeorm';
 import { ApiError } from '../common/api-error.js';
+import { formatUtcDate } from '../common/utc-date.js';
 import { DailyUsage } from './daily-usage.entity.js';
 
 export interface DailyQuota {
@@ -7,13 +8,9 @@ export interface DailyQuota {
   requestCount: number;
 }
 
-export interface QuotaStatus {
+interface QuotaStatus {
   remainingCount: number;
   resetsAt: string;
-}
-
-function getUtcDate(): string {
-  return new Date().toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 function getResetTime(usageDate: string): string {
@@ -27,7 +24,7 @@ export async function getQuotaStatus(
   quota: DailyQuota,
   userId: string,
 ): Promise<QuotaStatus> {
-  const usageDate = getUtcDate();
+  const usageDate = formatUtcDate(new Date());
   const usage = await dataSource.manager.findOneBy(DailyUsage, {
     userId,
     feature: quota.feature,
@@ -50,7 +47,7 @@ export async function runWithinQuota<Result>(
   operation: () => Promise<Result>,
 ): Promise<Result> {
   const { feature, requestCount } = quota;
-  const usageDate = getUtcDate();
+  const usageDate = formatUtcDate(new Date());
   const reservations = await dataSource.query<unknown[]>(
     `INSERT INTO daily_usage (user_id, feature, usage_date, request_count) VALUES ($1, $2, $3, 1)
      ON CONFLICT (user_id, feature, usage_date)

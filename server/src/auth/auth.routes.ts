@@ -1,4 +1,4 @@
-import { consumeRateLimit, getClientAddress, type RateLimit } from '../common/rate-limit.js';
+import { consumeRateLimit, getClientNetwork, type RateLimit } from '../common/rate-limit.js';
 import { definePublicRoute, defineRoute, type Route } from '../common/route.js';
 import {
   createEmailCodeSchema,
@@ -43,7 +43,7 @@ export const authRoutes: Route[] = [
       const { dataSource } = dependencies;
       // Narrowest first, so that one user's refused retries do not use up the crew's allowance.
       await consumeRateLimit(dataSource, CODES_PER_EMAIL, body.email);
-      await consumeRateLimit(dataSource, CODES_PER_IP, getClientAddress(request));
+      await consumeRateLimit(dataSource, CODES_PER_IP, getClientNetwork(request));
       await consumeRateLimit(dataSource, DAILY_CODES_PER_EMAIL, body.email);
       await sendSignInCode(dependencies, body.email);
     },
@@ -56,7 +56,7 @@ export const authRoutes: Route[] = [
     body: createEmailSessionSchema,
     response: signInResultSchema,
     handle: async ({ dependencies: { dataSource }, body, request }) => {
-      await consumeRateLimit(dataSource, SIGN_INS_PER_IP, getClientAddress(request));
+      await consumeRateLimit(dataSource, SIGN_INS_PER_IP, getClientNetwork(request));
       return signInWithCode(dataSource, body.email, body.code);
     },
   }),
@@ -68,7 +68,7 @@ export const authRoutes: Route[] = [
     body: createSocialSessionSchema,
     response: signInResultSchema,
     handle: async ({ dependencies, body, request }) => {
-      await consumeRateLimit(dependencies.dataSource, SIGN_INS_PER_IP, getClientAddress(request));
+      await consumeRateLimit(dependencies.dataSource, SIGN_INS_PER_IP, getClientNetwork(request));
       return signInWithProvider(dependencies, body);
     },
   }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeTypedCode } from '../common/typed-code.js';
 import { userSchema } from '../users/users.schemas.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -18,11 +19,7 @@ export const createEmailCodeSchema = z
 export const createEmailSessionSchema = z
   .object({
     email: emailSchema,
-    code: z
-      .string()
-      .overwrite(code => code.normalize('NFKC').replaceAll(/[\s\p{Dash}]/gu, ''))
-      .length(SIGN_IN_CODE_LENGTH)
-      .regex(/^\d+$/),
+    code: z.string().overwrite(normalizeTypedCode).length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/),
   })
   .meta({ id: 'CreateEmailSessionRequest' });
 

@@ -79,10 +79,14 @@ describe('POST /auth/email-sessions', () => {
     expect(second.user.id).toBe(first.user.id);
   });
 
-  it('ignores spaces in a pasted code', async () => {
+  it('ignores spaces and invisible characters in a pasted code', async () => {
     const { email, code } = await createPendingSignIn();
 
-    const response = await submitCode(server, email, ` ${code.slice(0, 3)} ${code.slice(3)}\n`);
+    const response = await submitCode(
+      server,
+      email,
+      `\u200e${code.slice(0, 3)} ${code.slice(3)}\n`,
+    );
 
     expect(response.status).toBe(200);
   });

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
+import { recordRequests } from '../../test-utils/rate-limits.js';
 import { createEmailAddress } from '../../test-utils/sign-in.js';
 import { useTestServer } from '../../test-utils/test-server.js';
 import { RateLimitCounter } from '../common/rate-limit.entity.js';
-import { consumeRateLimit } from '../common/rate-limit.js';
 
 const server = useTestServer();
 
@@ -12,16 +12,6 @@ function requestCodeFrom(clientAddress, email = createEmailAddress()) {
     .post('/auth/email-codes')
     .set('X-Forwarded-For', clientAddress)
     .send({ email });
-}
-
-/** Records `requestCount` earlier requests without the cost of sending them. */
-async function recordRequests(name, subject, requestCount) {
-  const limit = { name, requestCount, windowSeconds: 3600 };
-  await Promise.all(
-    Array.from({ length: requestCount }, () =>
-      consumeRateLimit(server.dependencies.dataSource, limit, subject),
-    ),
-  );
 }
 
 it('sends five of ten codes requested for one address from different IPs', async () => {
@@ -36,7 +26,7 @@ it('sends five of ten codes requested for one address from different IPs', async
 
 it('refuses the 21st code of a day and says when to retry', async () => {
   const email = createEmailAddress();
-  await recordRequests('code-email-daily', email, 20);
+  await recordRequests(server, 'code-email-daily', email, 20);
 
   const response = await requestCodeFrom('192.0.2.20', email);
 
@@ -53,7 +43,7 @@ it('sends codes to a crew of 30 behind one IP', async () => {
 });
 
 it('limits codes by IP without affecting another IP', async () => {
-  await recordRequests('code-ip', '192.0.2.40', 300);
+  await recordRequests(server, 'code-ip', '192.0.2.40', 300);
 
   const responses = [await requestCodeFrom('192.0.2.40'), await requestCodeFrom('192.0.2.41')];
 
@@ -61,7 +51,7 @@ it('limits codes by IP without affecting another IP', async () => {
 });
 
 it('takes the client IP from the trusted proxy hop only', async () => {
-  await recordRequests('code-ip', '192.0.2.50', 300);
+  await recordRequests(server, 'code-ip', '192.0.2.50', 300);
 
   const response = await requestCodeFrom('198.51.100.1, 192.0.2.50');
 
@@ -72,7 +62,7 @@ it.each([
   ['/auth/email-sessions', '192.0.2.60', { email: createEmailAddress(), code: '123456' }],
   ['/auth/social-sessions', '192.0.2.61', { provider: 'google', idToken: 'token' }],
 ])('limits %s by IP', async (path, clientAddress, body) => {
-  await recordRequests('sign-in-ip', clientAddress, 600);
+  await recordRequests(server, 'sign-in-ip', clientAddress, 600);
 
   const response = await server
     .request()

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 export const idSchema = z.uuid().toLowerCase();
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
 
 /** Trimmed user text. PostgreSQL rejects NUL, and JSONB rejects unpaired surrogates. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {

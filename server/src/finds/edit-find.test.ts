@@ -145,10 +145,16 @@ describe('media changes', () => {
 });
 
 describe('DELETE /finds/{findId}', () => {
-  it('hides the find and succeeds when repeated', async () => {
+  it('succeeds when repeated', async () => {
+    const { author, find } = await createFleetWithFind(server);
+    await deleteFind(server, author, find);
+
+    expect((await deleteFind(server, author, find)).status).toBe(204);
+  });
+
+  it('hides the find', async () => {
     const { author, find } = await createFleetWithFind(server);
 
-    await deleteFind(server, author, find).expect(204);
     await deleteFind(server, author, find).expect(204);
 
     expect((await server.request(author).get(`/finds/${find.id}`)).status).toBe(404);

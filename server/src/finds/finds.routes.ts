@@ -1,7 +1,6 @@
-import { z } from 'zod';
 import { assertFleetMember } from '../auth/authentication.js';
 import { defineRoute, type Route } from '../common/route.js';
-import { idSchema } from '../common/schemas.js';
+import { fleetParamsSchema } from '../fleets/fleets.schemas.js';
 import { listChanges } from './change-feed.service.js';
 import { getFind, listFindsInBoundingBox } from './find-reads.service.js';
 import { createFind, deleteFind, updateFind } from './find-writes.service.js';
@@ -15,8 +14,6 @@ import {
   findSchema,
   updateFindSchema,
 } from './finds.schemas.js';
-
-const fleetParamsSchema = z.object({ fleetId: idSchema });
 
 export const findRoutes: Route[] = [
   defineRoute({

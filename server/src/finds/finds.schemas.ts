@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createQueryNumberSchema, createTextSchema, idSchema } from '../common/schemas.js';
+import {
+  createQueryNumberSchema,
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../common/schemas.js';
 import { mediaItemSchema, newMediaItemSchema } from '../media/media.schemas.js';
 import { visitSchema } from '../visits/visits.schemas.js';
 import { clientTimeSchema } from './client-time.js';
@@ -15,8 +21,6 @@ export const priceUnitSchema = z
   .enum(['kg', 'g', 'lb', 'litre', 'piece', 'dozen', 'bunch', 'case'])
   .meta({ id: 'PriceUnit' });
 
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
 const notesSchema = createTextSchema(0, 1000).nullish();
 const newMediaListSchema = z.array(newMediaItemSchema).max(MAX_MEDIA_COUNT).optional();
 

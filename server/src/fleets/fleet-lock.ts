@@ -33,3 +33,7 @@ export function assertFleetOwner(fleet: Fleet, userId: string): void {
     throw new ApiError('not_owner', `Only the owner can change fleet ${fleet.id}.`);
   }
 }
+
+export function createOwnerMustTransferError(fleet: Fleet): ApiError {
+  return new ApiError('owner_must_transfer', `Transfer or delete fleet ${fleet.id} first.`);
+}

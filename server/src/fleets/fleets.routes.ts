@@ -1,5 +1,5 @@
 import { assertFleetMember } from '../auth/authentication.js';
-import { consumeRateLimit, getClientAddress, type RateLimit } from '../common/rate-limit.js';
+import { consumeRateLimit, getClientNetwork, type RateLimit } from '../common/rate-limit.js';
 import { defineRoute, type Route } from '../common/route.js';
 import { getFleetDetails } from './fleet-details.js';
 import {
@@ -37,7 +37,7 @@ export const fleetRoutes: Route[] = [
     response: fleetSchema,
     handle: async ({ dependencies: { dataSource }, session, body, request }) => {
       await consumeRateLimit(dataSource, JOINS_PER_USER, session.userId);
-      await consumeRateLimit(dataSource, JOINS_PER_IP, getClientAddress(request));
+      await consumeRateLimit(dataSource, JOINS_PER_IP, getClientNetwork(request));
       return joinFleet(dataSource, session.userId, body.inviteCode);
     },
   }),

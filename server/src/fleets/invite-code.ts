@@ -9,11 +9,3 @@ export function generateInviteCode(): string {
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
   ).join('');
 }
-
-/** Folds case and full-width forms, and drops spaces, dashes and invisible pasted characters. */
-export function normalizeInviteCode(input: string): string {
-  return input
-    .normalize('NFKC')
-    .replaceAll(/[\s\p{Dash}\p{Format}]/gu, '')
-    .toUpperCase();
-}

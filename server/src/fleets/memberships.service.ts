@@ -1,14 +1,21 @@
 import type { DataSource, EntityManager } from 'typeorm';
 import { ApiError } from '../common/api-error.js';
+import { normalizeTypedCode } from '../common/typed-code.js';
 import type { Dependencies } from '../dependencies.js';
 import { erasePendingFinds } from '../finds/erase.service.js';
 import { deleteQueuedFiles } from '../media/file-deletion.service.js';
 import { lockUser } from '../users/users.service.js';
 import { getFleetDetails } from './fleet-details.js';
-import { assertFleetOwner, type FleetActor, lockFleet, lockFleetAsMember } from './fleet-lock.js';
+import {
+  assertFleetOwner,
+  createOwnerMustTransferError,
+  type FleetActor,
+  lockFleet,
+  lockFleetAsMember,
+} from './fleet-lock.js';
 import { Fleet } from './fleet.entity.js';
 import type { FleetDetails } from './fleets.schemas.js';
-import { generateInviteCode, normalizeInviteCode } from './invite-code.js';
+import { generateInviteCode } from './invite-code.js';
 import { Membership } from './membership.entity.js';
 
 /** Does nothing for a current member of `fleetId`. The caller holds the user and fleet locks. */
@@ -31,7 +38,7 @@ export function joinFleet(
 ): Promise<FleetDetails> {
   return dataSource.transaction(async manager => {
     await lockUser(manager, userId);
-    const fleet = await lockFleet(manager, { inviteCode: normalizeInviteCode(inviteCode) });
+    const fleet = await lockFleet(manager, { inviteCode: normalizeTypedCode(inviteCode) });
     if (!fleet) {
       throw new ApiError('invite_code_not_found', 'No fleet with that code');
     }
@@ -53,7 +60,7 @@ export async function removeMember(
       assertFleetOwner(fleet, actor.userId);
     }
     if (memberId === fleet.ownerId) {
-      throw new ApiError('owner_must_transfer', `Transfer or delete fleet ${fleet.id} first.`);
+      throw createOwnerMustTransferError(fleet);
     }
     const { affected } = await manager.delete(Membership, { fleetId: fleet.id, userId: memberId });
     if (affected === 0) {

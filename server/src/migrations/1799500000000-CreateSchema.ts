@@ -130,6 +130,10 @@ export class CreateSchema1799500000000 implements MigrationInterface {
             CREATE INDEX "IDX_409dbbb27eb8c62f30da19a06c" ON "finds" ("author_id", "created_at")
         `);
     await queryRunner.query(`
+            CREATE INDEX "IDX_2212ffda25009627e24b3a1ae3" ON "finds" ("fleet_id", "author_id", "id")
+            WHERE status = 'published'
+        `);
+    await queryRunner.query(`
             CREATE INDEX "IDX_7d82023371e73832e6430decf1" ON "finds" ("fleet_id", "lng", "lat")
             WHERE deleted_at IS NULL
         `);
@@ -428,6 +432,9 @@ export class CreateSchema1799500000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_7d82023371e73832e6430decf1"
+        `);
+    await queryRunner.query(`
+            DROP INDEX "public"."IDX_2212ffda25009627e24b3a1ae3"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_409dbbb27eb8c62f30da19a06c"

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createMember, createOwner, createUser } from '../../test-utils/accounts.js';
 import { insertUsage, useAiServer } from '../../test-utils/ai-server.js';
-import { buildMediaItem, createFind } from '../../test-utils/finds.js';
+import { buildMediaItem, createFind, deleteFind } from '../../test-utils/finds.js';
 import { DailyUsage } from '../ai/daily-usage.entity.js';
 
 type User = { token: string };
@@ -144,6 +144,17 @@ describe('GET /substitutes', () => {
 
     expect(results).toHaveLength(31);
     expect(results.at(-1).id).toBe(savedResult.id);
+  });
+
+  it('lists a result as unsaved once its find is deleted', async () => {
+    const user = await createOwner(server);
+    const { body: result } = await requestSubstitutes(user);
+    const find = await createFind(server, user);
+    await setFind(user, result, find.id).expect(200);
+
+    await deleteFind(server, user, find);
+
+    expect((await getHistory(user)).results).toEqual([result]);
   });
 
   it('reports a missing key', async () => {

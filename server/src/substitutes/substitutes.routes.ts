@@ -30,7 +30,7 @@ export const substituteRoutes: Route[] = [
     operationId: 'getSubstituteHistory',
     summary: "List the user's recent and saved results, with the remaining quota",
     response: substituteHistorySchema,
-    handle: ({ dependencies, session }) => getSubstituteHistory(dependencies, session.userId),
+    handle: ({ dependencies, session }) => getSubstituteHistory(dependencies, session),
   }),
   defineRoute({
     method: 'patch',

@@ -1,9 +1,11 @@
-import { type EntityManager, In, IsNull, Not } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { type AiCallContext, type AiFeature, runAiFeature } from '../ai/ai-feature.js';
 import { getQuotaStatus } from '../ai/daily-quota.js';
 import type { CurrentSession } from '../auth/authentication.js';
 import { ApiError } from '../common/api-error.js';
+import { formatTimeSql } from '../database/sql.js';
 import type { Dependencies } from '../dependencies.js';
+import { IS_VISIBLE_SQL } from '../finds/find-access.service.js';
 import { getFind } from '../finds/find-reads.service.js';
 import { SubstituteResult } from './substitute-result.entity.js';
 import { createSubstitutesPrompt } from './substitutes-prompt.js';
@@ -52,23 +54,34 @@ export function suggestSubstitutes(
   });
 }
 
+/**
+ * A result that is saved on a deleted find, or in a former fleet, is listed as unsaved. Its row
+ * keeps the link, so the note is back if the user rejoins that fleet.
+ */
+function listResults(
+  manager: EntityManager,
+  { fleetId, userId }: CurrentSession,
+): Promise<SubstituteResultResponse[]> {
+  return manager.query(
+    `SELECT result.id, result.ingredient, context, excluded_ingredients AS "excludedIngredients",
+       suggestions, model, finds.id AS "findId", ${formatTimeSql('result.created_at')} AS "createdAt"
+     FROM substitute_results result
+     LEFT JOIN finds ON finds.id = find_id AND ${IS_VISIBLE_SQL}
+     WHERE user_id = $2 AND (finds.id IS NOT NULL OR result.id IN (
+       SELECT id FROM substitute_results WHERE user_id = $2 ORDER BY created_at DESC LIMIT $3
+     ))
+     ORDER BY result.created_at DESC`,
+    [fleetId, userId, RECENT_RESULT_COUNT],
+  );
+}
+
 export async function getSubstituteHistory(
   { dataSource, aiClient }: Dependencies,
-  userId: string,
+  session: CurrentSession,
 ): Promise<SubstituteHistory> {
-  const recentResults = await dataSource.manager.find(SubstituteResult, {
-    select: { id: true },
-    where: { userId },
-    order: { createdAt: 'DESC' },
-    take: RECENT_RESULT_COUNT,
-  });
-  const results = await dataSource.manager.find(SubstituteResult, {
-    where: [{ id: In(recentResults.map(result => result.id)) }, { userId, findId: Not(IsNull()) }],
-    order: { createdAt: 'DESC' },
-  });
   return {
-    results: results.map(toResultResponse),
-    quota: await getQuotaStatus(dataSource, SUBSTITUTES_FEATURE, userId),
+    results: await listResults(dataSource.manager, session),
+    quota: await getQuotaStatus(dataSource, SUBSTITUTES_FEATURE, session.userId),
     isConfigured: aiClient !== null,
   };
 }

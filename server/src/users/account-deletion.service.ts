@@ -2,10 +2,9 @@ import { Not, type EntityManager } from 'typeorm';
 import { revokeAppleTokens } from '../auth/apple-tokens.js';
 import { EmailCode } from '../auth/email-code.entity.js';
 import { Identity } from '../auth/identity.entity.js';
-import { ApiError } from '../common/api-error.js';
 import type { Dependencies } from '../dependencies.js';
 import { eraseUserContent } from '../finds/erase.service.js';
-import { lockFleet } from '../fleets/fleet-lock.js';
+import { createOwnerMustTransferError, lockFleet } from '../fleets/fleet-lock.js';
 import { eraseFleet } from '../fleets/fleets.service.js';
 import { Membership } from '../fleets/membership.entity.js';
 import { deleteQueuedFiles } from '../media/file-deletion.service.js';
@@ -20,7 +19,7 @@ async function releaseOwnedFleet(manager: EntityManager, userId: string): Promis
     return;
   }
   if (await manager.existsBy(Membership, { fleetId: fleet.id, userId: Not(userId) })) {
-    throw new ApiError('owner_must_transfer', `Transfer or delete fleet ${fleet.id} first.`);
+    throw createOwnerMustTransferError(fleet);
   }
   await eraseFleet(manager, fleet.id);
 }

@@ -31,6 +31,5 @@ export const createVisitSchema = z
 
 export const updateVisitSchema = z.object(editableFields).meta({ id: 'UpdateVisitRequest' });
 
-export type VisitResponse = z.infer<typeof visitSchema>;
 export type CreateVisitRequest = z.infer<typeof createVisitSchema>;
 export type UpdateVisitRequest = z.infer<typeof updateVisitSchema>;
