@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { AiPrompt } from '../ai/ai-client.js';
 import { createTextSchema } from '../common/schemas.js';
+import { namesExclusion } from './exclusions.js';
 import type { SubstitutesRequest } from './substitutes.schemas.js';
 
 const SYSTEM_PROMPT = `You are an experienced head chef advising a colleague who cooks aboard a yacht. They cannot get an ingredient, the next market may be days away, and the guests still expect the dish. They are a professional, so skip the basics. Write in British English with metric measures.
@@ -24,22 +25,33 @@ const formatSchema = z.object({
 });
 
 /** The lengths are looser than the prompt's, so that a slightly long reply is not a failure. */
-const outputSchema = z.object({
-  suggestions: z
-    .array(
-      z.object({
-        name: createTextSchema(1, 120),
-        reasoning: createTextSchema(1, 800),
-        ratio: createTextSchema(1, 300),
-      }),
-    )
-    .min(3)
-    .max(5),
-});
+const suggestionListSchema = z
+  .array(
+    z.object({
+      name: createTextSchema(1, 120),
+      reasoning: createTextSchema(1, 800),
+      ratio: createTextSchema(1, 300),
+    }),
+  )
+  .min(3)
+  .max(5);
 
-export function createSubstitutesPrompt(
-  request: SubstitutesRequest,
-): AiPrompt<z.infer<typeof outputSchema>> {
+interface SubstitutesOutput {
+  suggestions: z.infer<typeof suggestionListSchema>;
+}
+
+/** Drops the suggestions that name an exclusion, and then checks the count again. */
+function createOutputSchema(exclusions: string[]): z.ZodType<SubstitutesOutput> {
+  const isAllowed = ({ name }: { name: string }): boolean =>
+    !exclusions.some(exclusion => namesExclusion(name, exclusion));
+  return z.object({
+    suggestions: suggestionListSchema
+      .transform(suggestions => suggestions.filter(isAllowed))
+      .pipe(suggestionListSchema),
+  });
+}
+
+export function createSubstitutesPrompt(request: SubstitutesRequest): AiPrompt<SubstitutesOutput> {
   const input = {
     ingredient: request.ingredient,
     dish: request.context || null,
@@ -49,6 +61,6 @@ export function createSubstitutesPrompt(
     system: SYSTEM_PROMPT,
     content: [{ type: 'text', text: JSON.stringify(input) }],
     formatSchema,
-    outputSchema,
+    outputSchema: createOutputSchema(request.excludedIngredients),
   };
 }
