@@ -5,7 +5,7 @@ import { searchPlaces } from '../src/places/place-search.service.js';
 import { findNearestPlace } from '../src/places/reverse-lookup.service.js';
 import { listMisses, readPlaceQueries } from '../test-utils/place-queries.js';
 
-const QUERY_FILE_NAMES = ['place-queries.tsv', 'held-out-queries.tsv'];
+const QUERY_FILE_NAMES = ['place-queries.tsv', 'held-out-queries.tsv', 'second-sample-queries.tsv'];
 const ROUND_COUNT = 5;
 
 async function measureMs(operation: () => Promise<unknown>): Promise<number> {

@@ -26,6 +26,20 @@ const CONNECTING_WORDS = toWordSet(`
 /** Common nouns that are also the whole name of some town. */
 const GENERIC_NOUNS = toWordSet('bar bay beach cay cove creek hill point reef rock sound st');
 
+const SAINT_WORDS = toWordSet('san sant santa santo sao st ste');
+
+export function isSaintWord(word: string): boolean {
+  return SAINT_WORDS.has(word);
+}
+
+export function isMarketWord(word: string): boolean {
+  return MARKET_WORDS.has(word);
+}
+
+export function isConnectingWord(word: string): boolean {
+  return CONNECTING_WORDS.has(word);
+}
+
 function isNumber(word: string): boolean {
   return /\d/.test(word);
 }
@@ -51,13 +65,11 @@ export function isAddressWord(word: string): boolean {
 
 /** Whether the words after `word` name a street or market, as after "rue" or "mercato". */
 export function isAddressStart(word: string): boolean {
-  return LEADING_STREET_WORDS.has(word) || MARKET_WORDS.has(word);
+  return LEADING_STREET_WORDS.has(word) || isMarketWord(word);
 }
 
 /** Whether the name that follows `words` is a street's, as after "12 rue de". */
 export function isStreetPrefix(words: string[]): boolean {
   const [streetType = '', ...remainingWords] = words.filter(word => !isNumber(word));
-  return (
-    LEADING_STREET_WORDS.has(streetType) && remainingWords.every(word => CONNECTING_WORDS.has(word))
-  );
+  return LEADING_STREET_WORDS.has(streetType) && remainingWords.every(isConnectingWord);
 }

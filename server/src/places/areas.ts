@@ -69,12 +69,22 @@ export function isAreaName(searchName: string): boolean {
   return areaNames.has(searchName);
 }
 
-/** Returns the search names of a country or division, with its own code: `US.RI` includes "ri". */
-export function listAreaNames(code: string): string[] {
+/** Holds at most one entry for each country and division of the dataset. */
+const searchNamesByCode = new Map<string, string[]>();
+
+function createAreaNames(code: string): string[] {
   const names = [
     code.slice(code.lastIndexOf('.') + 1),
     divisionNameByCode.get(code) ?? '',
     ...(INFORMAL_NAMES_BY_CODE[code] ?? []),
   ];
-  return [...names.map(toSearchName), ...(countryNamesByCode.get(code) ?? [])].filter(Boolean);
+  const searchNames = [...names.map(toSearchName), ...(countryNamesByCode.get(code) ?? [])];
+  return [...new Set(searchNames)].filter(Boolean);
+}
+
+/** Returns the search names of a country or division, with its own code: `US.RI` includes "ri". */
+export function listAreaNames(code: string): string[] {
+  const names = searchNamesByCode.get(code) ?? createAreaNames(code);
+  searchNamesByCode.set(code, names);
+  return names;
 }

@@ -4,12 +4,12 @@ import { listEnglishCountryNames } from './areas.js';
 import { type DatasetTown, readTownBatches } from './geonames-dataset.js';
 import { FUZZY_NAME_PREDICATE, type NameKind } from './place-name.js';
 import { toSearchName } from './search-name.js';
+import { MIN_CITY_POPULATION } from './town.js';
 
 const BATCH_SIZE = 5000;
-const MAJOR_CITY_POPULATION = 100_000;
 
 function listNames(town: DatasetTown): Map<string, NameKind> {
-  const alternateKind = town.population >= MAJOR_CITY_POPULATION ? 'major_alternate' : 'alternate';
+  const alternateKind = town.population >= MIN_CITY_POPULATION ? 'major_alternate' : 'alternate';
   // A later `set` wins, so the strongest kind comes last.
   const kindByName = new Map<string, NameKind>();
   town.alternateNames.forEach(name => kindByName.set(toSearchName(name), alternateKind));

@@ -72,6 +72,14 @@ describe('a loaded gazetteer', () => {
     },
   );
 
+  it('ranks no wrong town first for a query of second-sample-queries.tsv', async () => {
+    const queries = await readPlaceQueries('second-sample-queries.tsv');
+
+    const misses = await listMisses(dataSource.manager, queries);
+
+    expect(misses).toEqual([{ query: 'Fiskardo', label: undefined }]);
+  });
+
   it.each([
     ['Antibs, France', 'Antibes, France'],
     ['Nice, Fra', 'Nice, France'],
@@ -90,6 +98,8 @@ describe('a loaded gazetteer', () => {
     ['Cannes, rue Meynadier', 'Cannes, France'],
     ['London Road, Southampton', 'Southampton, United Kingdom'],
     ['Via Roma 5, 18038 Sanremo IM, Italia', 'San Remo, Italy'],
+    ['Marché de Saint-Tropez', 'Saint-Tropez, France'],
+    ['Alaska', 'Anchorage, Alaska, United States'],
     ['Victoria market Seychelles', 'Victoria, Seychelles'],
   ])('resolves "%s" to "%s"', async (query, label) => {
     expect((await searchLabels(query))[0]).toBe(label);
@@ -105,6 +115,15 @@ describe('a loaded gazetteer', () => {
     'Via Roma 5',
     'Oxford Street',
     'fish market',
+    'Delos',
+    'Kastos',
+    'Star Island',
+    'Little Harbour',
+    'Marina Grande',
+    'Queen Victoria Market',
+    'Marché Victor Hugo',
+    'Mercado San Miguel',
+    'Mercato di San Lorenzo',
   ])('finds nothing for "%s"', async query => {
     expect(await searchLabels(query)).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { isAddressStart, isFillerWord } from './address-words.js';
 import { isAreaName, listAreaNames } from './areas.js';
-import { getDistanceKm } from './distance.js';
+import { getDegreeDeltas, getDistanceKm } from './distance.js';
 import type { NameMatch } from './name-matches.js';
 import { MAX_PHRASE_WORD_COUNT } from './query-phrases.js';
 import type { Town } from './town.js';
@@ -24,7 +24,10 @@ export function listTownAreaNames(town: Town): string[] {
 }
 
 function listNearbyNames(match: NameMatch, referenceMatches: NameMatch[]): string[] {
+  const { latDelta } = getDegreeDeltas(match.lat, NEARBY_DISTANCE_KM);
+  // The latitude test spares most of the distance calculations, which grow quadratically.
   return referenceMatches
+    .filter(reference => Math.abs(reference.lat - match.lat) <= latDelta)
     .filter(reference => reference.phrase !== match.phrase)
     .filter(reference => reference.kind === 'alias' || reference.population >= match.population)
     .filter(reference => getDistanceKm(match, reference) <= NEARBY_DISTANCE_KM)

@@ -1,12 +1,6 @@
-import { isAddressWord } from './address-words.js';
-import { isAreaName } from './areas.js';
 import { getDistanceKm, type Position } from './distance.js';
-import {
-  getMatchContext,
-  listTownAreaNames,
-  type MatchContext,
-  NEARBY_DISTANCE_KM,
-} from './match-context.js';
+import { isConfidentMatch } from './match-confidence.js';
+import { getMatchContext, type MatchContext } from './match-context.js';
 import type { MatchType, NameMatch } from './name-matches.js';
 import type { NameKind } from './place-name.js';
 import type { Phrase } from './query-phrases.js';
@@ -34,48 +28,12 @@ const PROXIMITY_HALVING_KM = 300;
 /** Matches further than this below the best are noise. */
 const MAX_SCORE_GAP = 3.5;
 
-const MIN_TOWN_POPULATION = 10_000;
-const MIN_CITY_POPULATION = 100_000;
+/** The smallest place that can qualify another, as Palma does in "Portixol Palma". */
+const MIN_REFERENCE_POPULATION = 10_000;
 
 interface ScoredMatch {
   match: NameMatch;
   score: number;
-}
-
-/** The looser the match, the better known a town must be for it to be the one meant. */
-function getMinPopulation({ matchType, phrase }: NameMatch, context: MatchContext): number {
-  if (!context.hasOtherWords) {
-    return matchType === 'typo' ? MIN_TOWN_POPULATION : 0;
-  }
-  if (matchType !== 'exact') {
-    return MIN_CITY_POPULATION;
-  }
-  if (context.hasUnknownWords && phrase.fillsSegment) {
-    return 0;
-  }
-  const isAddress = [...phrase.wordsBefore, ...phrase.wordsAfter].some(isAddressWord);
-  return isAddress ? MIN_TOWN_POPULATION : MIN_CITY_POPULATION;
-}
-
-/** In "Antibs, France" the last word is the country. In "Chez Paul, Monaco" it is the town too. */
-function isAreaOnlyMatch(match: NameMatch): boolean {
-  const { text } = match.phrase;
-  const isTownOfArea =
-    ['primary', 'major_alternate'].includes(match.kind) &&
-    (match.isPort || match.population >= MIN_CITY_POPULATION) &&
-    listTownAreaNames(match).some(name => ` ${name} `.includes(` ${text} `));
-  return isAreaName(text) && !isTownOfArea;
-}
-
-function isConfidentMatch(match: NameMatch, context: MatchContext, distanceKm: number): boolean {
-  if (context.hasUnknownWords && (match.matchType === 'prefix' || isAreaOnlyMatch(match))) {
-    return false;
-  }
-  if (match.kind === 'country' && match.phrase.wordsBefore.length > 0) {
-    return false;
-  }
-  const isCorroborated = match.isPort || context.isQualified || distanceKm <= NEARBY_DISTANCE_KM;
-  return isCorroborated || match.population >= getMinPopulation(match, context);
 }
 
 function getScore(match: NameMatch, context: MatchContext, distanceKm: number): number {
@@ -122,7 +80,7 @@ function dropPartialNames(scoredMatches: ScoredMatch[]): ScoredMatch[] {
 export function rankMatches(matches: NameMatch[], origin?: Position): NameMatch[] {
   const referenceMatches = matches.filter(
     match =>
-      match.matchType === 'exact' && (match.isPort || match.population >= MIN_TOWN_POPULATION),
+      match.matchType === 'exact' && (match.isPort || match.population >= MIN_REFERENCE_POPULATION),
   );
   const scoredMatches = matches.flatMap(match => {
     const context = getMatchContext(match, referenceMatches);

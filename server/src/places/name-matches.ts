@@ -1,7 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import { FUZZY_NAME_PREDICATE, type NameKind } from './place-name.js';
 import { type Phrase, selectApproximatePhrases } from './query-phrases.js';
-import { type Town, TOWN_COLUMNS } from './town.js';
+import { MIN_CITY_POPULATION, type Town, TOWN_COLUMNS } from './town.js';
 import { isMisspelling, MIN_LENGTH_FOR_ONE_TYPO } from './typos.js';
 
 const MAX_APPROXIMATE_MATCH_COUNT = 100;
@@ -25,8 +25,14 @@ export interface NameMatch extends NameRow {
 const TOWN_LOOKUP_SQL = 'LATERAL (SELECT * FROM places WHERE id = place_id LIMIT 1) AS town';
 
 // Search names hold only letters, digits and spaces, so U+10FFFF sorts after every completion.
+// A city's exact name is no typo, and common names have the slowest trigram scans.
 const MATCH_SQL = `
-  WITH matches AS (
+  WITH possible_typos AS MATERIALIZED (
+    SELECT phrase FROM unnest($3::text[]) AS phrase WHERE NOT EXISTS (
+      SELECT FROM place_names, ${TOWN_LOOKUP_SQL}
+      WHERE search_name = phrase AND kind = 'primary' AND population >= ${MIN_CITY_POPULATION}
+    )
+  ), matches AS (
     SELECT search_name AS phrase, 'exact' AS match_type, * FROM place_names
     WHERE search_name = ANY($1)
     UNION ALL
@@ -36,7 +42,7 @@ const MATCH_SQL = `
       ORDER BY kind = 'alias' DESC, population DESC LIMIT ${MAX_APPROXIMATE_MATCH_COUNT}
     ) AS completion
     UNION ALL
-    SELECT phrase, 'typo', similar_name.* FROM unnest($3::text[]) AS phrase, LATERAL (
+    SELECT phrase, 'typo', similar_name.* FROM possible_typos, LATERAL (
       SELECT * FROM place_names WHERE search_name % phrase AND ${FUZZY_NAME_PREDICATE}
       ORDER BY search_name <-> phrase LIMIT ${MAX_APPROXIMATE_MATCH_COUNT}
     ) AS similar_name

@@ -1,9 +1,14 @@
 import { z } from 'zod';
-import { createQueryNumberSchema, createTextSchema } from '../common/schemas.js';
+import {
+  createQueryNumberSchema,
+  createTextSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../common/schemas.js';
 
 export const positionQuerySchema = z.object({
-  lat: createQueryNumberSchema(z.number().min(-90).max(90)),
-  lng: createQueryNumberSchema(z.number().min(-180).max(180)),
+  lat: createQueryNumberSchema(latitudeSchema),
+  lng: createQueryNumberSchema(longitudeSchema),
 });
 
 export const searchQuerySchema = positionQuerySchema

@@ -1,4 +1,4 @@
-import { isFillerWord, isGenericWord, isStreetPrefix } from './address-words.js';
+import { isConnectingWord, isFillerWord, isGenericWord, isStreetPrefix } from './address-words.js';
 import { isAreaName } from './areas.js';
 import { toSearchName } from './search-name.js';
 
@@ -33,8 +33,9 @@ function listSegmentPhrases(segments: string[][], segmentIndex: number): Phrase[
       const [head, body, tail] = [words.slice(0, start), words.slice(start, end), words.slice(end)];
       const wordsBefore = [...segments.slice(0, segmentIndex).flat(), ...head];
       const fillsSegment = head.every(isFillerWord) && isSegmentRemainder(tail);
-      // "Bar" and "Porto, Portugal" are towns; the last word of "Simpson Bay" is not.
-      const isCommonNoun = body.every(isGenericWord) && !(fillsSegment && start === 0);
+      // "Bar" and "Porto Portugal" name towns; "Simpson Bay" and "Port de Saint Louis" have nouns.
+      const isStandalone = fillsSegment && start === 0 && !tail.some(isConnectingWord);
+      const isCommonNoun = body.every(isGenericWord) && !isStandalone;
       if (!isCommonNoun && !isStreetPrefix(head)) {
         const wordsAfter = [...tail, ...segments.slice(segmentIndex + 1).flat()];
         phrases.push({ text: body.join(' '), wordsBefore, wordsAfter, fillsSegment });

@@ -23,6 +23,7 @@ export const TOWN_COLUMNS = `id, name, country_code AS "countryCode", region_cod
   subregion_code AS "subregionCode", population, lat, lng, feature_code AS "featureCode",
   id IN (SELECT place_id FROM place_names WHERE kind = 'alias') AS "isPort"`;
 
+export const MIN_CITY_POPULATION = 100_000;
 /** The dataset's cut-off. It lists many small administrative seats with a population of 0. */
 const MIN_POPULATION = 500;
 /** Countries whose towns are conventionally named with their state or province. */
