@@ -4,7 +4,7 @@ import { type ApiFailure, toApiFailure } from '../services/apiFailure';
 import { getFailureMessage } from '../services/failureMessages';
 import { formatMoment } from '../utils/dates';
 
-export interface AsyncAction<Args extends unknown[] = []> {
+interface AsyncAction<Args extends unknown[]> {
   /** Ignores a call while an earlier one is pending. It never rejects. */
   run: (...args: Args) => Promise<void>;
   isPending: boolean;
