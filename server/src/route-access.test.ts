@@ -6,7 +6,7 @@ import { operations, useRouteFixtures } from '../test-utils/route-fixture.js';
 import { ROUTE_TABLE } from '../test-utils/route-table.js';
 import { routes } from './routes.js';
 
-const { server, callOperation, createFixture } = useRouteFixtures();
+const { server, callOperation, createFixture, sharedFixture } = useRouteFixtures();
 const { updateFleet, removeMember } = createFleetRequests(server);
 
 const publicOperations = operations.filter(({ access }) => access === 'public');
@@ -40,7 +40,7 @@ it('documents exactly the public routes as public', () => {
 });
 
 it.each(publicOperations)('$operationId succeeds without a token', async operation => {
-  const response = await callOperation(operation, await createFixture());
+  const response = await callOperation(operation, await createFixture(operation));
 
   expect(response.status).toBeOneOf(operation.successStatuses);
 });
@@ -48,7 +48,7 @@ it.each(publicOperations)('$operationId succeeds without a token', async operati
 describe.each(protectedOperations)('$operationId', operation => {
   // Without this control, a mistyped request in the table would pass as a refusal.
   it("handles the owner's request", async () => {
-    const fixture = await createFixture();
+    const fixture = await createFixture(operation);
 
     const response = await callOperation(operation, fixture, fixture.owner);
 
@@ -56,24 +56,23 @@ describe.each(protectedOperations)('$operationId', operation => {
   });
 
   it('answers 401 without a token', async () => {
-    const response = await callOperation(operation, await createFixture());
+    const response = await callOperation(operation, sharedFixture);
 
     expect(response.status).toBe(401);
   });
 
   it('gives a member of another fleet no access', async () => {
-    const fixture = await createFixture();
-    const fleetState = await getFleetState(fixture.owner);
+    const fleetState = await getFleetState(sharedFixture.owner);
 
-    const response = await callOperation(operation, fixture, await createOwner(server));
+    const response = await callOperation(operation, sharedFixture, await createOwner(server));
 
     expect(response.status).toBe(operation.access.otherFleet);
-    expectNoFleetContent(response, fixture);
-    expect(await getFleetState(fixture.owner)).toEqual(fleetState);
+    expectNoFleetContent(response, sharedFixture);
+    expect(await getFleetState(sharedFixture.owner)).toEqual(fleetState);
   });
 
   it('gives a removed member no access, even to what they wrote', async () => {
-    const fixture = await createFixture();
+    const fixture = await createFixture(operation);
     const { owner: formerOwner, member: newOwner } = fixture;
     await updateFleet(formerOwner, { ownerId: newOwner.id }).expect(200);
     await removeMember(newOwner, formerOwner).expect(204);

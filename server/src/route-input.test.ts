@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { operations, useRouteFixtures } from '../test-utils/route-fixture.js';
 
-const { server, callOperation, createFixture } = useRouteFixtures();
+const { server, callOperation, createFixture, sharedFixture } = useRouteFixtures();
 
 const JSON_TYPE = { 'Content-Type': 'application/json' };
 const OVERSIZED_JSON = JSON.stringify({ padding: 'x'.repeat(6 * 1024 * 1024) });
@@ -102,7 +102,7 @@ function replaceValue(container, [key, ...remainingKeys], value) {
 }
 
 /** The AI quota would otherwise answer 429 before a value reaches the code under test. */
-async function resetDailyUsage(user) {
+async function resetDailyUsage(user = {}) {
   await server.dependencies.dataSource.query('DELETE FROM daily_usage WHERE user_id = $1', [
     user.id,
   ]);
@@ -114,10 +114,9 @@ function listOperationsWith(inputPart) {
 }
 
 async function listStatuses(operation, alterations) {
-  const fixture = await createFixture();
   const statuses = [];
   for (const [description, alterInput] of alterations) {
-    const response = await callOperation(operation, fixture, fixture.owner, alterInput);
+    const response = await callOperation(operation, sharedFixture, sharedFixture.owner, alterInput);
     statuses.push({ description, status: response.status });
   }
   return statuses;
@@ -166,7 +165,7 @@ describe.each([
   ['headers', HEADER_VALUES],
 ])('an extreme value in the %s', (inputPart, values) => {
   it.each(listOperationsWith(inputPart))('gives $operationId no server error', async operation => {
-    const fixture = await createFixture();
+    const fixture = await createFixture(operation);
     const failures = [];
 
     for (const keyPath of listKeyPaths(operation.buildInput(fixture)[inputPart])) {

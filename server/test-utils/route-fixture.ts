@@ -22,7 +22,7 @@ export const operations = Object.entries(openApiDocument.paths).flatMap(([path, 
 );
 
 /** Creates one of every resource, all written by the owner of a fleet that has one more member. */
-async function createRouteFixture(server, identityStandIn) {
+async function createFleetFixture(server) {
   const { owner, member, inviteCode } = await createFleetWithMember(server);
   const find = await createFindWithPhoto(server, owner);
   const addedItem = buildMediaItem();
@@ -35,17 +35,10 @@ async function createRouteFixture(server, identityStandIn) {
     .post('/substitutes')
     .send({ ingredient: 'Buttermilk' })
     .expect(200);
-  const email = createEmailAddress();
   return {
     owner,
     member,
     inviteCode,
-    emailCode: { email, code: await requestCode(server, email) },
-    credential: await identityStandIn.issueCredential({
-      provider: 'apple',
-      email,
-      displayName: 'Ana',
-    }),
     ids: {
       fleetId: owner.fleetId,
       userId: member.id,
@@ -56,6 +49,19 @@ async function createRouteFixture(server, identityStandIn) {
       visitId: visitedFind.body.visits[0].id,
       resultId: substitutes.body.id,
     },
+  };
+}
+
+/** Creates the unused credentials that the public routes take. */
+async function createSignInFixture(server, identityStandIn) {
+  const email = createEmailAddress();
+  return {
+    emailCode: { email, code: await requestCode(server, email) },
+    credential: await identityStandIn.issueCredential({
+      provider: 'apple',
+      email,
+      displayName: 'Ana',
+    }),
   };
 }
 
@@ -86,5 +92,19 @@ export function useRouteFixtures() {
     return rawBody ? request.serialize(bytes => bytes).send(rawBody) : request.send(body);
   }
 
-  return { server, callOperation, createFixture: () => createRouteFixture(server, standIn) };
+  function createFixture({ access }) {
+    return access === 'public' ? createSignInFixture(server, standIn) : createFleetFixture(server);
+  }
+
+  /** For requests that change nothing in the fixture. */
+  const sharedFixture = {};
+  beforeAll(async () => {
+    Object.assign(
+      sharedFixture,
+      await createFleetFixture(server),
+      await createSignInFixture(server, standIn),
+    );
+  });
+
+  return { server, callOperation, createFixture, sharedFixture };
 }

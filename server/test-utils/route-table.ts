@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { buildFind, buildMediaItem } from './finds.js';
 import { createPhoto } from './media-files.js';
 import { createEmailAddress } from './sign-in.js';
+import { PATCH_HEADERS, TUS_HEADERS } from './uploads.js';
 
 export const photo = await createPhoto();
 
-const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
 const TIME = '2026-03-11T09:00:00+01:00';
 
 const PUBLIC = 'public';
@@ -31,7 +31,7 @@ function buildOptionalFindFields() {
 
 /**
  * One entry per operationId. `buildInput` returns a valid request with every optional field, for
- * the fixture of `createRouteFixture`; path parameters default to the fixture's ids.
+ * the fixtures of route-fixture.ts; path parameters default to the fixture's ids.
  */
 export const ROUTE_TABLE = {
   getHealth: { access: PUBLIC },
@@ -119,11 +119,7 @@ export const ROUTE_TABLE = {
   appendUploadBytes: {
     access: REFUSED,
     buildInput: () => ({
-      headers: {
-        ...TUS_HEADERS,
-        'Upload-Offset': '0',
-        'Content-Type': 'application/offset+octet-stream',
-      },
+      headers: { ...PATCH_HEADERS, 'Upload-Offset': '0' },
       rawBody: photo,
     }),
   },

@@ -25,22 +25,20 @@ export interface TestServer {
   request: (user?: { token: string }) => ReturnType<typeof supertest.agent>;
 }
 
-function createValidatedApp(dependencies: Dependencies, contractViolations: string[]) {
-  return express().use(
-    createOpenApiValidator({
-      apiSpec: structuredClone(openApiDocument),
-      validateRequests: false,
-      validateSecurity: false,
-      ignoreUndocumented: true,
-      fileUploader: false,
-      validateResponses: {
-        onError: (error, _body, request) =>
-          contractViolations.push(`${request.method} ${request.originalUrl}: ${error.message}`),
-      },
-    }),
-    createApp(dependencies),
-  );
-}
+const contractViolations: string[] = [];
+
+/** Shared by a worker's servers, because it compiles the schemas of openapi.json. */
+const responseValidator = createOpenApiValidator({
+  apiSpec: structuredClone(openApiDocument),
+  validateRequests: false,
+  validateSecurity: false,
+  ignoreUndocumented: true,
+  fileUploader: false,
+  validateResponses: {
+    onError: (error, _body, request) =>
+      contractViolations.push(`${request.method} ${request.originalUrl}: ${error.message}`),
+  },
+});
 
 /**
  * Runs the app on loopback for the current test file or `describe` block, and fails a test
@@ -50,7 +48,6 @@ function createValidatedApp(dependencies: Dependencies, contractViolations: stri
 export function useTestServer(
   getEnvironment: () => Environment | Promise<Environment> = () => ({}),
 ): TestServer {
-  const contractViolations: string[] = [];
   let httpServer: Server;
   let mediaDirectory: string;
   const server = {
@@ -75,7 +72,9 @@ export function useTestServer(
       write: line => server.logEntries.push(JSON.parse(line)),
     });
     server.dependencies = await createDependencies(config, logger);
-    httpServer = createValidatedApp(server.dependencies, contractViolations).listen(0, '127.0.0.1');
+    httpServer = express()
+      .use(responseValidator, createApp(server.dependencies))
+      .listen(0, '127.0.0.1');
     await once(httpServer, 'listening');
     server.url = `http://127.0.0.1:${(httpServer.address() as { port: number }).port}`;
   });

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { buildMediaItem, createFleetWithFind } from './finds.js';
 import { createPhoto } from './media-files.js';
 
-const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
-const PATCH_HEADERS = { ...TUS_HEADERS, 'Content-Type': 'application/offset+octet-stream' };
+export const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
+export const PATCH_HEADERS = { ...TUS_HEADERS, 'Content-Type': 'application/offset+octet-stream' };
 
 /** Creates a fleet of two with a find whose one media `item` is not uploaded yet. */
 export async function createPendingFind(server, kind = 'photo') {
