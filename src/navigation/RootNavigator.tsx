@@ -31,6 +31,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** By default iOS 26 goes back on any rightward drag, which conflicts with maps and carousels. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SCREENS_BY_STAGE = {
   signedOut: (
     <>
@@ -109,7 +112,7 @@ export function RootNavigator(): ReactElement | null {
       documentTitle={{ enabled: false }}
       onReady={() => void systemUi.hideSplashScreen()}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {SCREENS_BY_STAGE[stage]}
         <Stack.Group navigationKey={stage}>
           <Stack.Screen name="About" component={AboutScreen} />
