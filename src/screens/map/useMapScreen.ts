@@ -15,7 +15,9 @@ import { type MapCameraState, useMapCamera } from './useMapCamera';
 import { useMapFinds } from './useMapFinds';
 
 /** Holds a selected pin between the banner and the preview card, as a share of the map's height. */
-const SELECTION_OFFSET_RATIO = 1 / 6;
+const SELECTION_OFFSET_RATIO = 1 / 12;
+/** The preview card and the buttons above it cover a pin that is further below the centre. */
+const COVERED_OFFSET_RATIO = 1 / 6;
 
 export interface MapScreenState {
   camera: MapCameraState;
@@ -73,9 +75,8 @@ export function useMapScreen(): MapScreenState {
     clearSelection();
   };
 
-  const selectionOffset = fitArea.height * SELECTION_OFFSET_RATIO;
   const centerAbovePreview = (find: Find, zoom: number): void =>
-    moveCamera({ center: shiftSouth(find, selectionOffset, zoom), zoom });
+    moveCamera({ center: shiftSouth(find, fitArea.height * SELECTION_OFFSET_RATIO, zoom), zoom });
 
   const focusFind = (find: Find): void => {
     if (filterFinds([find], filter, userId).length === 0) {
@@ -89,7 +90,7 @@ export function useMapScreen(): MapScreenState {
   const pressPin = (pin: Pin): void => {
     if (pin.findCount === 1) {
       setSelectedFindId(pin.find.id);
-      if (getScreenOffset(pin.find, currentCamera).y > selectionOffset) {
+      if (getScreenOffset(pin.find, currentCamera).y > fitArea.height * COVERED_OFFSET_RATIO) {
         centerAbovePreview(pin.find, currentCamera.zoom);
       }
       return;
