@@ -8,15 +8,20 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
+import { BackgroundFade } from '../components/BackgroundFade';
 import { Icon } from '../components/Icon';
 import { Typography } from '../components/Typography';
 import { getTabBarMargin, TAB_BAR_HEIGHT } from '../hooks/useBottomClearance';
 import { SHORT_SPRING } from '../theme/motion';
 import { shadows } from '../theme/shadows';
 import { MAX_COMPACT_FONT_SCALE } from '../theme/typography';
-import { TabBarScrim } from './TabBarScrim';
 
 const NARROW_WINDOW_WIDTH = 360;
+/** Fades scrolling content out behind the bar, so that no text shows around it. */
+const SCRIM_STOPS = [
+  { offset: 0, opacity: 0 },
+  { offset: 0.45, opacity: 1 },
+];
 
 const TAB_ICONS: Record<string, LucideIcon> = {
   Map: MapIcon,
@@ -39,7 +44,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <>
       {state.routes[selectedIndex]?.name !== 'Map' && (
-        <TabBarScrim height={bottom + TAB_BAR_HEIGHT} />
+        <View style={[styles.scrim, { height: bottom + TAB_BAR_HEIGHT }]}>
+          <BackgroundFade stops={SCRIM_STOPS} />
+        </View>
       )}
       <View
         className={clsx(
@@ -86,4 +93,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ indicator: { position: 'absolute', top: 0, bottom: 0 } });
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  indicator: { position: 'absolute', top: 0, bottom: 0 },
+});
