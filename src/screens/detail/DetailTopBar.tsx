@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackgroundFade } from '../../components/BackgroundFade';
 import { IconButton } from '../../components/IconButton';
 import { Typography } from '../../components/Typography';
 import { FADE_DURATION_MS } from '../../theme/motion';
@@ -13,14 +14,26 @@ import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 /** Below the status bar. */
 export const TOP_BAR_HEIGHT = 64;
 
+/** Keeps the status bar legible on any photo. */
+const PHOTO_FADE_STOPS = [
+  { offset: 0, opacity: 0.7 },
+  { offset: 0.6, opacity: 0 },
+];
+
 interface DetailTopBarProps {
+  isOverPhoto: boolean;
   title: string;
   /** Shows the bar's background and title, once the page's text scrolls under the buttons. */
   isOpaque: boolean;
   onOpenActions: () => void;
 }
 
-export function DetailTopBar({ title, isOpaque, onOpenActions }: DetailTopBarProps): ReactElement {
+export function DetailTopBar({
+  isOverPhoto,
+  title,
+  isOpaque,
+  onOpenActions,
+}: DetailTopBarProps): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({
@@ -29,6 +42,7 @@ export function DetailTopBar({ title, isOpaque, onOpenActions }: DetailTopBarPro
 
   return (
     <View style={[styles.bar, { height: top + TOP_BAR_HEIGHT, paddingTop: top }]}>
+      {isOverPhoto && <BackgroundFade stops={PHOTO_FADE_STOPS} />}
       <Animated.View
         aria-hidden
         style={[StyleSheet.absoluteFill, isOpaque ? null : styles.untouchable, fadeStyle]}

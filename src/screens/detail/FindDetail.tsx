@@ -30,6 +30,7 @@ export function FindDetail({ find }: { find: Find }): ReactElement {
   return (
     <View className="flex-1 bg-background">
       <DetailTopBar
+        isOverPhoto={find.media.some(item => item.kind === 'photo')}
         title={find.ingredient}
         isOpaque={isPastHero}
         onOpenActions={() => setAreActionsOpen(true)}
