@@ -9,6 +9,7 @@ import { FindTombstone } from '../finds/find-tombstone.entity.js';
 import { Find } from '../finds/find.entity.js';
 import { Fleet } from '../fleets/fleet.entity.js';
 import { Membership } from '../fleets/membership.entity.js';
+import { PastMembership } from '../fleets/past-membership.entity.js';
 import { ExploredEntry } from '../logbook/explored-entry.entity.js';
 import { FileDeletion } from '../media/file-deletion.entity.js';
 import { MediaItem } from '../media/media-item.entity.js';
@@ -50,6 +51,7 @@ export function createDataSource(databaseUrl: string): DataSource {
       Identity,
       MediaItem,
       Membership,
+      PastMembership,
       RateLimitCounter,
       Report,
       Session,

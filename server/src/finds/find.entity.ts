@@ -6,8 +6,8 @@ import type { Category, PriceUnit } from './finds.schemas.js';
 @Entity('finds')
 @Index(['fleetId', 'revision'], { unique: true })
 @Index(['fleetId', 'lng', 'lat'], { where: 'deleted_at IS NULL' })
-// Covers the queries of fleet-details.ts, which then read no row of the table.
-@Index(['fleetId', 'authorId', 'id'], { where: "status = 'published'" })
+// Counts each member's finds without reading the table.
+@Index(['fleetId', 'authorId'], { where: "status = 'published'" })
 @Index(['authorId', 'createdAt'])
 @Index(['deletedAt'], { where: 'deleted_at IS NOT NULL' })
 export class Find {

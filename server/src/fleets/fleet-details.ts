@@ -26,15 +26,16 @@ function listFormerMembers(
   fleetId: string,
 ): Promise<FleetDetails['formerMembers']> {
   return manager.query(
-    `WITH published AS (
-       SELECT id, author_id FROM finds WHERE fleet_id = $1 AND status = 'published'
-     )
-     SELECT id AS "userId", display_name AS "displayName" FROM users
-     WHERE id IN (
-       SELECT author_id FROM published
-       UNION SELECT user_id FROM visits JOIN published ON published.id = find_id
-       EXCEPT SELECT user_id FROM memberships WHERE fleet_id = $1
-     )
+    `SELECT id AS "userId", display_name AS "displayName"
+     FROM past_memberships JOIN users ON users.id = user_id
+     WHERE fleet_id = $1
+       AND NOT EXISTS (SELECT FROM memberships WHERE user_id = users.id AND fleet_id = $1)
+       AND EXISTS (
+         SELECT FROM finds WHERE author_id = users.id AND fleet_id = $1 AND status = 'published'
+         UNION ALL
+         SELECT FROM visits JOIN finds ON finds.id = find_id
+         WHERE user_id = users.id AND fleet_id = $1 AND status = 'published'
+       )
      ORDER BY display_name, id`,
     [fleetId],
   );

@@ -103,6 +103,24 @@ describe('leaving', () => {
       { userId: visitor.id, displayName: 'Vera' },
     ]);
   });
+
+  it('does not list a member who rejoined as a former member', async () => {
+    const { owner, member, inviteCode } = await createFleetWithMember(server);
+    await createFind(server, member);
+    await removeMember(member, member);
+
+    await joinFleet(member, inviteCode);
+
+    expect((await getFleet(server, owner)).formerMembers).toEqual([]);
+  });
+
+  it('succeeds again after the member rejoined', async () => {
+    const { member, inviteCode } = await createFleetWithMember(server);
+    await removeMember(member, member);
+    await joinFleet(member, inviteCode).expect(200);
+
+    expect((await removeMember(member, member)).status).toBe(204);
+  });
 });
 
 describe('removing a member', () => {

@@ -17,6 +17,7 @@ import { Fleet } from './fleet.entity.js';
 import type { FleetDetails } from './fleets.schemas.js';
 import { generateInviteCode } from './invite-code.js';
 import { Membership } from './membership.entity.js';
+import { PastMembership } from './past-membership.entity.js';
 
 /** Does nothing for a current member of `fleetId`. The caller holds the user and fleet locks. */
 export async function addMember(
@@ -66,6 +67,10 @@ export async function removeMember(
     if (affected === 0) {
       return;
     }
+    await manager.upsert(PastMembership, { fleetId: fleet.id, userId: memberId }, [
+      'fleetId',
+      'userId',
+    ]);
     await erasePendingFinds(manager, fleet.id, memberId);
     if (!isLeaving) {
       // The removed member knows the current code.

@@ -130,7 +130,7 @@ export class CreateSchema1799500000000 implements MigrationInterface {
             CREATE INDEX "IDX_409dbbb27eb8c62f30da19a06c" ON "finds" ("author_id", "created_at")
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_2212ffda25009627e24b3a1ae3" ON "finds" ("fleet_id", "author_id", "id")
+            CREATE INDEX "IDX_34ce1a101582738dce2c21c698" ON "finds" ("fleet_id", "author_id")
             WHERE status = 'published'
         `);
     await queryRunner.query(`
@@ -150,6 +150,16 @@ export class CreateSchema1799500000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_7c2b0f770ab6c7abfca238a8d1" ON "memberships" ("fleet_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "past_memberships" (
+                "fleet_id" uuid NOT NULL,
+                "user_id" uuid NOT NULL,
+                CONSTRAINT "PK_dbc70a52d1eeeaffd75993d9647" PRIMARY KEY ("fleet_id", "user_id")
+            )
+        `);
+    await queryRunner.query(`
+            CREATE INDEX "IDX_29e5b81aa36fd8cffab915553c" ON "past_memberships" ("user_id")
         `);
     await queryRunner.query(`
             CREATE TABLE "explored_entries" (
@@ -290,6 +300,14 @@ export class CreateSchema1799500000000 implements MigrationInterface {
             ADD CONSTRAINT "FK_7c2b0f770ab6c7abfca238a8d1c" FOREIGN KEY ("fleet_id") REFERENCES "fleets"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
     await queryRunner.query(`
+            ALTER TABLE "past_memberships"
+            ADD CONSTRAINT "FK_af8126ce3bc142b7465605335a0" FOREIGN KEY ("fleet_id") REFERENCES "fleets"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "past_memberships"
+            ADD CONSTRAINT "FK_29e5b81aa36fd8cffab915553ca" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
+        `);
+    await queryRunner.query(`
             ALTER TABLE "explored_entries"
             ADD CONSTRAINT "FK_4b59f39b38e379d01b028c2e234" FOREIGN KEY ("user_id") REFERENCES "users"("id") ON DELETE CASCADE ON UPDATE NO ACTION
         `);
@@ -348,6 +366,12 @@ export class CreateSchema1799500000000 implements MigrationInterface {
         `);
     await queryRunner.query(`
             ALTER TABLE "explored_entries" DROP CONSTRAINT "FK_4b59f39b38e379d01b028c2e234"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "past_memberships" DROP CONSTRAINT "FK_29e5b81aa36fd8cffab915553ca"
+        `);
+    await queryRunner.query(`
+            ALTER TABLE "past_memberships" DROP CONSTRAINT "FK_af8126ce3bc142b7465605335a0"
         `);
     await queryRunner.query(`
             ALTER TABLE "memberships" DROP CONSTRAINT "FK_7c2b0f770ab6c7abfca238a8d1c"
@@ -422,6 +446,12 @@ export class CreateSchema1799500000000 implements MigrationInterface {
             DROP TABLE "explored_entries"
         `);
     await queryRunner.query(`
+            DROP INDEX "public"."IDX_29e5b81aa36fd8cffab915553c"
+        `);
+    await queryRunner.query(`
+            DROP TABLE "past_memberships"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_7c2b0f770ab6c7abfca238a8d1"
         `);
     await queryRunner.query(`
@@ -434,7 +464,7 @@ export class CreateSchema1799500000000 implements MigrationInterface {
             DROP INDEX "public"."IDX_7d82023371e73832e6430decf1"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_2212ffda25009627e24b3a1ae3"
+            DROP INDEX "public"."IDX_34ce1a101582738dce2c21c698"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_409dbbb27eb8c62f30da19a06c"
