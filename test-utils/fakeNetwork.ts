@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import type { Schemas } from '../src/services/apiTypes';
 
 export interface NetworkRequest {
@@ -53,6 +54,10 @@ function applyDeadline(
   { signal, timeoutMs }: NetworkRequest,
   response: Promise<NetworkResponse>,
 ): Promise<NetworkResponse> {
+  if (signal) {
+    // A session's workers and requests share one signal, and Node warns from 11 listeners on.
+    setMaxListeners(Infinity, signal);
+  }
   return new Promise((resolve, reject) => {
     const stopWaiting = (): void => {
       clearTimeout(timer);

@@ -11,7 +11,7 @@ type SuccessBody<Operation> = Operation extends { responses: infer Responses }
   ? JsonBody<Responses[keyof Responses & (200 | 201)]>
   : never;
 type Result<Operation> = [SuccessBody<Operation>] extends [never]
-  ? undefined
+  ? unknown
   : SuccessBody<Operation>;
 
 interface Exchange {

@@ -11,7 +11,7 @@ import { removeUpload, retryFailedWork } from '../thunks/unsentWork';
 import { confirmVisit, deleteFind, deleteVisit, updateVisit } from '../thunks/writes';
 
 const SEED = 20_270_110;
-const RUN_COUNT = 25;
+const RUN_COUNT = 40;
 const WRITE_ROUTES = ['POST /finds', 'PATCH /finds/*', 'DELETE *', '* /visits/*', 'POST /finds/*'];
 const UPLOAD_ROUTES = ['POST /media/*', 'PATCH /uploads/*'];
 const ROUTES = [...WRITE_ROUTES, ...UPLOAD_ROUTES, 'GET *'];
@@ -69,7 +69,19 @@ const USER_ACTIONS = {
 const addFault = addRule => (world, index) =>
   world.faultRemovers.push(addRule(world.network, pickItem(ROUTES, index), { count: 2 }));
 
+/** Runs a second action on the same find while the request of `firstAction` is in flight. */
+const overlapWith = firstAction => async (world, index) => {
+  const release = world.network.holdRequests('*');
+  await firstAction(world, index);
+  await world.waitUntilIdle();
+  const nextIndex = index + world.expectedFinds.length;
+  await pickItem(Object.values(USER_ACTIONS), index)(world, nextIndex);
+  release();
+};
+
 const EVENTS = {
+  overlapEdit: overlapWith(USER_ACTIONS.edit),
+  overlapVisit: overlapWith(USER_ACTIONS.writeVisitNote),
   toggleConnection: ({ device, network }) => device.setConnected(!network.isConnected),
   loseResponses: addFault((network, route, limit) => network.dropResponses(route, limit)),
   loseRequests: addFault((network, route, limit) => network.dropRequests(route, limit)),
