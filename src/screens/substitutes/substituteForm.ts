@@ -4,7 +4,7 @@ import { normalizeText } from '../../utils/search';
 import { getLengthError } from '../../utils/text';
 
 export const FORM_LIMITS = limits.SubstitutesRequest;
-export const MAX_EXCLUSION_LENGTH = 60;
+const MAX_EXCLUSION_LENGTH = 60;
 
 export const ALLERGENS = [
   'Nuts',
