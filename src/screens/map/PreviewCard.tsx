@@ -12,12 +12,13 @@ import { Typography } from '../../components/Typography';
 import { useChefPosition } from '../../hooks/useChefPosition';
 import type { Find } from '../../services/apiTypes';
 import { useAppSelector } from '../../store/hooks';
-import { selectSyncState } from '../../store/selectors/syncStates';
+import { selectSyncState, type SyncState } from '../../store/selectors/syncStates';
 import { FADE_DURATION_MS } from '../../theme/motion';
 import { shadows } from '../../theme/shadows';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CATEGORY_LABELS } from '../../utils/categories';
 import { formatDay } from '../../utils/dates';
+import { describeFreshness } from '../../utils/freshness';
 import { formatDistance, getDistanceMeters } from '../../utils/geo';
 import { formatPrice } from '../../utils/price';
 import { joinParts } from '../../utils/text';
@@ -26,8 +27,7 @@ import { useIsCompact } from './useIsCompact';
 const THUMBNAIL_SIZE = 104;
 const COMPACT_THUMBNAIL_SIZE = 64;
 
-function StatusBadge({ find }: { find: Find }): ReactElement {
-  const syncState = useAppSelector(state => selectSyncState(state, find.id));
+function StatusBadge({ find, syncState }: { find: Find; syncState?: SyncState }): ReactElement {
   if (syncState) {
     return <Badge {...describeSyncState(syncState)} />;
   }
@@ -50,6 +50,11 @@ export function PreviewCard({ find, onPress }: PreviewCardProps): ReactElement {
   const distance = chefPosition && formatDistance(getDistanceMeters(chefPosition, find));
   const source = find.supplierName ?? find.placeLabel;
   const price = formatPrice(find);
+  const syncState = useAppSelector(state => selectSyncState(state, find.id));
+  const [latestVisit] = find.visits;
+  const status = syncState
+    ? describeSyncState(syncState).label
+    : latestVisit && describeFreshness(latestVisit);
 
   return (
     <Animated.View entering={FadeInDown.duration(FADE_DURATION_MS)}>
@@ -57,6 +62,7 @@ export function PreviewCard({ find, onPress }: PreviewCardProps): ReactElement {
         testID="preview-card"
         role="button"
         aria-label={`Open ${find.ingredient}`}
+        accessibilityHint={joinParts(source, price, distance, status)}
         onPress={() => onPress(find.id)}
         className="flex-row items-center gap-3 rounded-card border border-floating-border bg-surface p-[11px] active:opacity-90"
         style={shadows.floating}
@@ -96,7 +102,7 @@ export function PreviewCard({ find, onPress }: PreviewCardProps): ReactElement {
             ) : null}
           </View>
           <View className="flex-row pt-1">
-            <StatusBadge find={find} />
+            <StatusBadge find={find} syncState={syncState} />
           </View>
         </View>
         {!isCompact && (

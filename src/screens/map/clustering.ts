@@ -7,8 +7,8 @@ import { fitCamera, getExtent, type Size, STALL_ZOOM, WORLD_WIDTH } from './came
 
 /** Finds that are drawn closer than this many points share a pin. */
 const CLUSTER_RADIUS = 56;
-/** A pin whose tip is just outside the bounds still shows in part, or behind the controls. */
-const VIEWPORT_MARGIN_RATIO = 0.25;
+/** The bounds exclude the map's padding, where pins still show between the controls. */
+const VIEWPORT_MARGIN_RATIO = 0.4;
 
 export interface Pin {
   position: Coordinates;
