@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 200;
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Ends the process with SIGKILL, as a crash would. */
   kill: () => Promise<void>;

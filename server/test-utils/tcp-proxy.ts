@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 
-export interface TcpProxy {
+interface TcpProxy {
   /** The target's URL with the proxy's host and port. */
   url: string;
   /** Drops every connection and refuses new ones. */

@@ -69,7 +69,7 @@ async function insertTowns(manager: EntityManager): Promise<void> {
 
 /**
  * Fills the gazetteer tables if they are empty, and brings the aliases up to date. It is one
- * transaction, so an interrupted run leaves nothing behind and a concurrent run blocks until it commits.
+ * transaction, so an interrupted run leaves nothing behind and a concurrent run waits for it.
  */
 export async function loadGazetteer(dataSource: DataSource): Promise<void> {
   await dataSource.transaction(async manager => {
