@@ -1,4 +1,4 @@
-import { getDecimalCount } from './currencies';
+import { getDecimalCount, listCurrencySigns } from './currencies';
 
 /** `amount` is a decimal string, or null for an empty input. */
 export type ParsedAmount = { amount: string | null } | { error: string };
@@ -10,6 +10,8 @@ const MAX_INTEGER_LENGTH = 12;
 const UNGROUPED_PATTERN = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 /** Captures the integer part, the thousands separator and the fraction of "1.234,56". */
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+/** Captures the text before, within and after the only run of non-numeric characters. */
+const CURRENCY_SIGN_PATTERN = /^([\d .,'’−-]*)([^\d .,'’−-]+)([\d .,'’−-]*)$/;
 
 interface AmountDigits {
   integer: string;
@@ -26,8 +28,23 @@ function matchGrouped(text: string): AmountDigits | null {
   return match && { integer: (match[1] ?? '').replace(/\D/g, ''), fraction: match[3] ?? '' };
 }
 
+/** Removes the symbol or code of `currency`, which in "6€50" is also the decimal mark. */
+function stripCurrencySign(text: string, currency: string | null): string {
+  const [, prefix = '', sign, suffix = ''] = CURRENCY_SIGN_PATTERN.exec(text) ?? [];
+  if (!sign || !currency || !listCurrencySigns(currency).includes(sign.toUpperCase())) {
+    return text;
+  }
+  return [prefix.trim(), suffix.trim()].filter(Boolean).join(',');
+}
+
 function stripTrailingZeros(fraction: string): string {
   return fraction.replace(/0+$/, '');
+}
+
+function describeFormatError(text: string): string {
+  return /^[\d .,'’]*$/.test(text)
+    ? 'Enter the amount as a number, such as 12.50.'
+    : 'Enter the amount as a number, and choose its currency and unit separately.';
 }
 
 function describeDecimalLimit(currency: string | null, decimalCount: number): string {
@@ -37,11 +54,11 @@ function describeDecimalLimit(currency: string | null, decimalCount: number): st
 }
 
 /**
- * Reads an amount typed with either decimal mark and any thousands separator. The ambiguous
- * "1,250" and "1.250" are fractions only in a `currency` with three decimals.
+ * Reads an amount typed with either decimal mark, any thousands separator and optionally the sign
+ * of `currency`. The ambiguous "1,250" and "1.250" are fractions only if it has three decimals.
  */
 export function parseAmount(input: string, currency: string | null): ParsedAmount {
-  const text = input.trim().replace(/\s+/g, ' ');
+  const text = stripCurrencySign(input.trim().replace(/\s+/g, ' '), currency);
   if (text === '') {
     return { amount: null };
   }
@@ -54,7 +71,7 @@ export function parseAmount(input: string, currency: string | null): ParsedAmoun
       ? (matchUngrouped(text) ?? matchGrouped(text))
       : (matchGrouped(text) ?? matchUngrouped(text));
   if (!digits) {
-    return { error: 'Enter the amount as a number, such as 12.50.' };
+    return { error: describeFormatError(text) };
   }
   const integer = digits.integer.replace(/^0+/, '') || '0';
   const fraction = stripTrailingZeros(digits.fraction);

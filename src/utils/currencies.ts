@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import countryToCurrency from 'country-to-currency';
 import { type CurrencyCodeRecord, data as packagedCurrencies } from 'currency-codes';
 import { containsAllWords, normalizeText, parseSearchWords } from './search';
@@ -32,6 +33,16 @@ const SEARCH_INDEX = ISO_CURRENCIES.filter(({ code }) => LEGAL_TENDER_CODES.has(
 export function getDecimalCount(code: string | null): number {
   return ISO_CURRENCIES.find(currency => currency.code === code)?.digits ?? DEFAULT_DECIMAL_COUNT;
 }
+
+/** Returns the signs that denote the currency `code`, in upper case: "USD", "US$" and "$". */
+export const listCurrencySigns = lruMemoize((code: string): string[] =>
+  (['code', 'symbol', 'narrowSymbol'] as const).map(currencyDisplay =>
+    new Intl.NumberFormat('en-GB', { style: 'currency', currency: code, currencyDisplay })
+      .format(0)
+      .replace(/[\d\s.]/g, '')
+      .toUpperCase(),
+  ),
+);
 
 /** Returns the currency of the ISO 3166 `countryCode`. */
 export function getCountryCurrency(countryCode: string): string | null {
