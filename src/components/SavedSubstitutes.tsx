@@ -3,15 +3,52 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSubstituteHistory } from '../hooks/useSubstituteHistory';
+import type { SubstituteResult } from '../services/apiTypes';
 import { getFailureMessage } from '../services/failureMessages';
 import { substitutesApi } from '../store/api/substitutesApi';
+import { listConditions } from '../utils/exclusions';
 import { joinParts } from '../utils/text';
 import { Icon } from './Icon';
+import { LabelReminder } from './LabelReminder';
 import { ListGroup } from './ListGroup';
 import { SuggestionSummary } from './SuggestionSummary';
 import { TextButton } from './TextButton';
 import { useToast } from './Toast';
 import { Typography } from './Typography';
+
+interface SavedResultProps {
+  result: SubstituteResult;
+  onRemove: () => void;
+}
+
+function SavedResult({ result, onRemove }: SavedResultProps): ReactElement {
+  return (
+    <>
+      <ListGroup>
+        <View className="gap-1 px-4 pb-3 pt-2">
+          <View className="flex-row items-center gap-2">
+            <Icon icon={Lock} size={14} color="textSecondary" />
+            <Typography variant="caption" color="textSecondary" className="flex-1">
+              Only you see this
+            </Typography>
+            <TextButton
+              label="Remove"
+              accessibilityLabel="Remove these substitutes"
+              onPress={onRemove}
+            />
+          </View>
+          <Typography variant="labelSmall">
+            {joinParts(`Instead of ${result.ingredient}`, ...listConditions(result))}
+          </Typography>
+        </View>
+        {result.suggestions.map((suggestion, index) => (
+          <SuggestionSummary key={index} suggestion={suggestion} />
+        ))}
+      </ListGroup>
+      <LabelReminder model={result.model} />
+    </>
+  );
+}
 
 interface SavedSubstitutesProps {
   findId: string;
@@ -52,22 +89,7 @@ export function SavedSubstitutes({ findId }: SavedSubstitutesProps): ReactElemen
         Your substitutes
       </Typography>
       {savedResults.map(result => (
-        <ListGroup key={result.id}>
-          <View className="flex-row items-center gap-2 px-4 py-2">
-            <Icon icon={Lock} size={16} color="textSecondary" />
-            <Typography variant="caption" color="textSecondary" className="flex-1">
-              {joinParts('Only you see this', result.context, `Suggested by ${result.model}`)}
-            </Typography>
-            <TextButton
-              label="Remove"
-              accessibilityLabel="Remove these substitutes"
-              onPress={() => removeResult(result.id)}
-            />
-          </View>
-          {result.suggestions.map((suggestion, index) => (
-            <SuggestionSummary key={index} suggestion={suggestion} />
-          ))}
-        </ListGroup>
+        <SavedResult key={result.id} result={result} onRemove={() => removeResult(result.id)} />
       ))}
     </View>
   );

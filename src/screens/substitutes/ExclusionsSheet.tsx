@@ -6,13 +6,8 @@ import { Chip } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import {
-  addExclusions,
-  ALLERGENS,
-  DIETS,
-  getExclusionsError,
-  toggleExclusion,
-} from './substituteForm';
+import { addExclusions, ALLERGENS, DIETS, toggleExclusion } from '../../utils/exclusions';
+import { getExclusionsError } from './substituteForm';
 
 interface ExclusionsSheetProps {
   isOpen: boolean;
@@ -33,10 +28,8 @@ export function ExclusionsSheet({
 
   // Typed text counts however the sheet closes: a dropped allergen would be a wrong result.
   const applyTextAndClose = (): void => {
-    if (!error) {
-      onChange(exclusionsWithText);
-      setText('');
-    }
+    onChange(exclusionsWithText);
+    setText('');
     onClose();
   };
 

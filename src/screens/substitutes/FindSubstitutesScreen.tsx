@@ -7,7 +7,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectFind } from '../../store/selectors/finds';
 import { normalizeText } from '../../utils/search';
 import { SaveToFindButton } from './SaveToFindButton';
-import { isResultCurrent } from './substituteForm';
 import { SubstitutesLayout } from './SubstitutesLayout';
 import { useRequestAvailability } from './useRequestAvailability';
 import { useSubstituteRequest } from './useSubstituteRequest';
@@ -23,7 +22,7 @@ export function FindSubstitutesScreen({
   const earlierResults = useSubstituteHistory().results.filter(
     result => normalizeText(result.ingredient) === normalizeText(ingredient),
   );
-  const { result, form } = request;
+  const { result } = request;
 
   const showFirstResult = useEffectEvent(() => {
     if (availability.status === 'available') {
@@ -42,8 +41,7 @@ export function FindSubstitutesScreen({
       header={<ScreenHeader title="Substitutes" />}
       footer={
         find &&
-        result &&
-        isResultCurrent(result, form) && (
+        result && (
           <SaveToFindButton find={find} result={result} onDone={() => navigation.goBack()} />
         )
       }

@@ -6,18 +6,17 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Typography } from '../../components/Typography';
 import type { SubstituteResult } from '../../services/apiTypes';
 import { formatDay } from '../../utils/dates';
+import { listConditions } from '../../utils/exclusions';
 import { joinParts } from '../../utils/text';
-import { describeExclusion } from './substituteForm';
 
 interface RecentResultsProps {
   results: SubstituteResult[];
   onSelect: (result: SubstituteResult) => void;
 }
 
-function describeResult({ context, excludedIngredients, suggestions }: SubstituteResult): string {
+function describeResult(result: SubstituteResult): string {
   return (
-    joinParts(context, ...excludedIngredients.map(describeExclusion)) ||
-    suggestions.map(({ name }) => name).join(', ')
+    joinParts(...listConditions(result)) || result.suggestions.map(({ name }) => name).join(', ')
   );
 }
 

@@ -8,9 +8,10 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
 import { Typography } from '../../components/Typography';
+import { describeExclusion, toggleExclusion } from '../../utils/exclusions';
 import { formatCount } from '../../utils/text';
 import { ExclusionsSheet } from './ExclusionsSheet';
-import { describeExclusion, FORM_LIMITS, isResultCurrent, toggleExclusion } from './substituteForm';
+import { FORM_LIMITS } from './substituteForm';
 import type { RequestAvailability } from './useRequestAvailability';
 import type { SubstituteRequest } from './useSubstituteRequest';
 
@@ -69,7 +70,12 @@ export function RequestCard({ request, availability }: RequestCardProps): ReactE
         ))}
         <Chip label="Must avoid" icon={Plus} onPress={() => setIsSheetOpen(true)} />
       </View>
-      {!(result && isResultCurrent(result, form)) && (
+      {errors.excludedIngredients ? (
+        <Typography role="alert" variant="caption" color="danger">
+          {errors.excludedIngredients}
+        </Typography>
+      ) : null}
+      {!result && (
         <Button
           label="Suggest substitutes"
           icon={Sparkles}

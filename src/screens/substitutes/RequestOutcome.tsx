@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { getFailureMessage } from '../../services/failureMessages';
-import { isResultCurrent } from './substituteForm';
 import { SuggestionList } from './SuggestionList';
 import { SuggestionsSkeleton } from './SuggestionsSkeleton';
 import type { SubstituteRequest } from './useSubstituteRequest';
@@ -13,7 +12,7 @@ interface RequestOutcomeProps {
 }
 
 export function RequestOutcome({ request, isAvailable }: RequestOutcomeProps): ReactElement | null {
-  const { form, result, failure, isLoading, submit } = request;
+  const { result, failure, isLoading, submit } = request;
   if (isLoading) {
     return <SuggestionsSkeleton />;
   }
@@ -29,9 +28,5 @@ export function RequestOutcome({ request, isAvailable }: RequestOutcomeProps): R
       />
     );
   }
-  // Suggestions under a changed form would seem to respect an exclusion that they never had.
-  if (!result || !isResultCurrent(result, form)) {
-    return null;
-  }
-  return <SuggestionList result={result} onRetry={isAvailable ? submit : undefined} />;
+  return result && <SuggestionList result={result} onRetry={isAvailable ? submit : undefined} />;
 }

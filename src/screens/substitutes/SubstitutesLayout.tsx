@@ -5,7 +5,6 @@ import { AvailabilityBanner } from './AvailabilityBanner';
 import { RecentResults } from './RecentResults';
 import { RequestCard } from './RequestCard';
 import { RequestOutcome } from './RequestOutcome';
-import { isResultCurrent } from './substituteForm';
 import type { RequestAvailability } from './useRequestAvailability';
 import type { SubstituteRequest } from './useSubstituteRequest';
 
@@ -31,8 +30,6 @@ export function SubstitutesLayout({
   children,
 }: SubstitutesLayoutProps): ReactElement {
   const scrollRef = useRef<ScreenScrollView>(null);
-  const { result, form } = request;
-  const shownResultId = result && isResultCurrent(result, form) ? result.id : null;
 
   const showEarlierResult = (earlierResult: SubstituteResult): void => {
     request.showEarlierResult(earlierResult);
@@ -46,7 +43,7 @@ export function SubstitutesLayout({
       <RequestCard request={request} availability={availability} />
       <RequestOutcome request={request} isAvailable={availability.status === 'available'} />
       <RecentResults
-        results={recentResults.filter(({ id }) => id !== shownResultId)}
+        results={recentResults.filter(({ id }) => id !== request.result?.id)}
         onSelect={showEarlierResult}
       />
       {children}

@@ -18,6 +18,7 @@ import { listFindsOfSuggestion } from './loggedIngredients';
 
 interface SuggestionCardProps {
   suggestion: Schemas['SubstituteSuggestion'];
+  missingIngredient: string;
   chefPosition: Coordinates | null;
 }
 
@@ -28,12 +29,17 @@ function chooseFind(finds: Find[], chefPosition: Coordinates | null): Find | und
   return finds.sort((left, right) => getCost(left) - getCost(right))[0];
 }
 
-export function SuggestionCard({ suggestion, chefPosition }: SuggestionCardProps): ReactElement {
+export function SuggestionCard({
+  suggestion,
+  missingIngredient,
+  chefPosition,
+}: SuggestionCardProps): ReactElement {
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const finds = useAppSelector(selectFinds);
   const find = useMemo(
-    () => chooseFind(listFindsOfSuggestion(finds, suggestion.name), chefPosition),
-    [chefPosition, finds, suggestion.name],
+    () =>
+      chooseFind(listFindsOfSuggestion(finds, suggestion.name, missingIngredient), chefPosition),
+    [chefPosition, finds, missingIngredient, suggestion.name],
   );
 
   return (

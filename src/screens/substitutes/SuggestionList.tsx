@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner } from '../../components/Banner';
+import { LabelReminder } from '../../components/LabelReminder';
 import { TextButton } from '../../components/TextButton';
 import { useChefPosition } from '../../hooks/useChefPosition';
 import type { SubstituteResult } from '../../services/apiTypes';
@@ -25,15 +24,11 @@ export function SuggestionList({ result, onRetry }: SuggestionListProps): ReactE
         <SuggestionCard
           key={`${result.id}/${index}`}
           suggestion={suggestion}
+          missingIngredient={result.ingredient}
           chefPosition={chefPosition}
         />
       ))}
-      <Banner
-        icon={ScanText}
-        tone="neutral"
-        title="Always check the label"
-        message={`Suggested by ${result.model}. AI can miss an allergen, so read the ingredients before you serve.`}
-      />
+      <LabelReminder model={result.model} />
       <View className="flex-row justify-center gap-8">
         {onRetry && <TextButton label="Retry" icon={RotateCw} onPress={onRetry} />}
         <TextButton

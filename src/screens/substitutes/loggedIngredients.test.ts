@@ -12,7 +12,13 @@ it.each([
   ['Milk', 'Buttermilk', false],
   ['Lemon', 'Lemon sole', false],
 ])('links the suggestion "%s" to the find "%s": %s', (suggestionName, ingredient, isLinked) => {
-  const finds = listFindsOfSuggestion([buildFind({ ingredient })], suggestionName);
+  const finds = listFindsOfSuggestion([buildFind({ ingredient })], suggestionName, 'Sumac');
 
   expect(finds.length > 0).toBe(isLinked);
+});
+
+it('does not link to the ingredient that the chef cannot get', () => {
+  const finds = [buildFind({ ingredient: 'Menton lemons' })];
+
+  expect(listFindsOfSuggestion(finds, 'Lemons', 'Menton lemons')).toEqual([]);
 });

@@ -37,10 +37,22 @@ function isSameIngredient(find: Find, name: string): boolean {
   return findName === name || (!AMBIGUOUS_NOUNS.has(name) && findName.endsWith(` ${name}`));
 }
 
-/** Returns the finds of the ingredient that `suggestionName` names, or of one of its components. */
-export function listFindsOfSuggestion(finds: Find[], suggestionName: string): Find[] {
+/**
+ * Returns the finds of the ingredient that `suggestionName` names, or of one of its components.
+ * A find of `missingIngredient` itself is no substitute.
+ */
+export function listFindsOfSuggestion(
+  finds: Find[],
+  suggestionName: string,
+  missingIngredient: string,
+): Find[] {
   const names = [suggestionName, ...suggestionName.split(COMPONENT_SEPARATOR)]
     .map(toComparableName)
     .filter(Boolean);
-  return finds.filter(find => names.some(name => isSameIngredient(find, name)));
+  const missingName = toComparableName(missingIngredient);
+  return finds.filter(
+    find =>
+      names.some(name => isSameIngredient(find, name)) &&
+      toComparableName(find.ingredient) !== missingName,
+  );
 }

@@ -1,17 +1,15 @@
 import type { SubstituteResult } from '../../services/apiTypes';
 import { limits } from '../../services/limits.generated';
-import { describeExclusion } from './substituteForm';
+import { listConditions } from '../../utils/exclusions';
 
 /** Formats the result as one paragraph of a find's availability notes. */
-export function formatSubstituteNote({
-  context,
-  excludedIngredients,
-  suggestions,
-}: SubstituteResult): string {
-  const conditions = [context, ...excludedIngredients.map(describeExclusion)].filter(Boolean);
-  const heading =
-    conditions.length > 0 ? `Substitutes (${conditions.join(', ')}):` : 'Substitutes:';
-  return [heading, ...suggestions.map(({ name, ratio }) => `• ${name}: ${ratio}`)].join('\n');
+export function formatSubstituteNote(result: SubstituteResult): string {
+  const conditions = listConditions(result).join(', ');
+  return [
+    `Substitutes for ${result.ingredient}${conditions && ` (${conditions})`}:`,
+    ...result.suggestions.map(({ name, ratio }) => `• ${name}: ${ratio}`),
+    'Suggested by AI. Always check the label.',
+  ].join('\n');
 }
 
 /** Returns `notes` followed by `addition`, or null when that would exceed the notes' limit. */

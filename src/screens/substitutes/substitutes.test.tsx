@@ -1,12 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, typeText } from '../../../test-utils/editorDriver';
 import { renderApp } from '../../../test-utils/renderApp';
 import { createScenario } from '../../../test-utils/scenario';
+import { buildSubstituteResult } from '../../../test-utils/substituteFactories';
 import { preferencesChanged } from '../../store/slices/preferences';
+import { selectSubstituteQuota } from '../../store/slices/substitutes';
 
 const RESETS_AT = '2999-01-02T00:00:00.000Z';
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+function stubHistory(scenario, history, options = {}) {
+  const quota = { remainingCount: 30, resetsAt: RESETS_AT };
+  const body = { results: [], quota, isConfigured: true, ...history };
+  scenario.network.respond('GET /substitutes', 200, body, options);
 }
 
 async function renderWithConsent(scenario) {
@@ -23,7 +28,7 @@ async function openTab(scenario) {
 }
 
 async function askForButtermilk() {
-  await userEvent.paste(screen.getByLabelText("Can't get"), 'Buttermilk');
+  typeText("Can't get", 'Buttermilk');
   await pressButton('Suggest substitutes');
 }
 
@@ -43,6 +48,7 @@ describe('the Substitutes tab', () => {
     await askForButtermilk();
     await pressButton('Not now');
 
+    await scenario.waitUntilIdle();
     expect(scenario.network.getRequests('POST /substitutes')).toEqual([]);
   });
 
@@ -50,8 +56,8 @@ describe('the Substitutes tab', () => {
     const scenario = await createScenario();
     await openTab(scenario);
     await pressButton('Must avoid');
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Nuts' }));
-    await userEvent.paste(screen.getByLabelText('Anything else'), 'celery');
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Nuts' }));
+    typeText('Anything else', 'celery');
     await pressButton('Done');
 
     await askForButtermilk();
@@ -61,13 +67,43 @@ describe('the Substitutes tab', () => {
     expect(request.body.excludedIngredients).toEqual(['Nuts', 'celery']);
   });
 
+  it('blocks the request instead of dropping an exclusion that is too long', async () => {
+    await openTab(await createScenario());
+    await pressButton('Must avoid');
+    typeText('Anything else', 'x'.repeat(201));
+    await pressButton('Close');
+
+    await askForButtermilk();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/within 200 characters/);
+  });
+
+  it('reminds the chef to check labels', async () => {
+    await openTab(await createScenario());
+
+    await askForButtermilk();
+
+    expect(await screen.findByText('Always check the label')).toBeOnTheScreen();
+  });
+
+  it('links a suggestion to the find that the fleet has logged', async () => {
+    const scenario = await createScenario();
+    scenario.addFind({ ingredient: 'Kefir', notesQuality: 'Sharp and thick.' });
+    await openTab(scenario);
+    await askForButtermilk();
+
+    fireEvent.press(await screen.findByRole('link', { name: /Logged by your fleet/ }));
+
+    expect(await screen.findByText('Sharp and thick.')).toBeOnTheScreen();
+  });
+
   it('hides suggestions once an exclusion is added that they never had', async () => {
     await openTab(await createScenario());
     await askForButtermilk();
     await screen.findByText('Kefir');
 
     await pressButton('Must avoid');
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Dairy' }));
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Dairy' }));
 
     expect(screen.queryByRole('heading', { name: 'Kefir' })).toBeNull();
   });
@@ -99,13 +135,32 @@ describe('the Substitutes tab', () => {
 
   it('shows the remaining requests once fewer than ten remain', async () => {
     const scenario = await createScenario();
-    const quota = { remainingCount: 10, resetsAt: RESETS_AT };
-    scenario.network.respond('GET /substitutes', 200, { results: [], quota, isConfigured: true });
+    stubHistory(scenario, { quota: { remainingCount: 10, resetsAt: RESETS_AT } });
     await openTab(scenario);
+    expect(screen.queryByText(/left today/)).toBeNull();
 
     await askForButtermilk();
 
     expect(await screen.findByText('9 requests left today')).toBeOnTheScreen();
+  });
+
+  it("fetches the new day's quota once the stored one has expired", async () => {
+    const scenario = await createScenario();
+    const quota = { remainingCount: 0, resetsAt: '2020-01-01T00:00:00.000Z' };
+    stubHistory(scenario, { quota }, { count: 1 });
+
+    const { store } = await openTab(scenario);
+
+    await waitFor(() => expect(selectSubstituteQuota(store.getState())?.remainingCount).toBe(30));
+  });
+
+  it('says that it is not set up on a server without a key', async () => {
+    const scenario = await createScenario();
+    stubHistory(scenario, { isConfigured: false });
+
+    await openTab(scenario);
+
+    expect(await screen.findByText("Substitutes aren't set up")).toBeOnTheScreen();
   });
 
   it('disables new requests offline', async () => {
@@ -140,7 +195,9 @@ describe("Save to the find's notes", () => {
     await pressButton("Save to the find's notes");
     await scenario.waitUntilIdle();
 
-    expect(find.notesAvailability).toMatch(/^Saturdays only\.\n\nSubstitutes:\n• Kefir/);
+    expect(find.notesAvailability).toMatch(
+      /^Saturdays only\.\n\nSubstitutes for Buttermilk:\n• Kefir/,
+    );
   });
 
   it('saves a private note when the notes have no room', async () => {
@@ -163,5 +220,18 @@ describe("Save to the find's notes", () => {
     await screen.findByText('Saved as your private note on this find.');
 
     expect(scenario.database.substituteResults[0].result.findId).toBe(find.id);
+  });
+
+  it('shows a private note on its find with the exclusions and the reminder', async () => {
+    const scenario = await createScenario();
+    const { id: findId } = scenario.addFind();
+    const result = buildSubstituteResult({ findId, excludedIngredients: ['Nuts'] });
+    stubHistory(scenario, { results: [result] });
+    const app = await renderApp(scenario);
+
+    await app.navigate('FindDetail', { findId });
+
+    expect(await screen.findByText('Instead of Buttermilk · No nuts')).toBeOnTheScreen();
+    expect(screen.getByText('Always check the label')).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useSubstituteHistory } from '../../hooks/useSubstituteHistory';
+import { substitutesApi } from '../../store/api/substitutesApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/connection';
 import { selectSubstituteQuota } from '../../store/slices/substitutes';
@@ -13,6 +15,15 @@ export function useRequestAvailability(): RequestAvailability {
   const isOffline = useAppSelector(selectIsOffline);
   const quota = useAppSelector(selectSubstituteQuota);
   const { isConfigured } = useSubstituteHistory();
+  const fetchHistory = substitutesApi.usePrefetch('getSubstituteHistory', { force: true });
+  const isQuotaExpired = quota !== undefined && Date.parse(quota.resetsAt) <= Date.now();
+
+  // A session can outlast the day whose quota it fetched.
+  useEffect(() => {
+    if (isQuotaExpired && !isOffline) {
+      fetchHistory(undefined);
+    }
+  }, [fetchHistory, isOffline, isQuotaExpired]);
 
   if (isOffline) {
     return { status: 'offline' };
@@ -20,7 +31,7 @@ export function useRequestAvailability(): RequestAvailability {
   if (!isConfigured) {
     return { status: 'not_configured' };
   }
-  if (!quota || Date.parse(quota.resetsAt) <= Date.now()) {
+  if (!quota || isQuotaExpired) {
     return { status: 'available' };
   }
   return quota.remainingCount > 0

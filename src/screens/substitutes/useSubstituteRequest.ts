@@ -5,6 +5,7 @@ import { type ApiFailure, toApiFailure } from '../../services/apiFailure';
 import type { SubstituteResult } from '../../services/apiTypes';
 import { substitutesApi } from '../../store/api/substitutesApi';
 import {
+  isResultCurrent,
   type SubstituteForm,
   type SubstituteFormErrors,
   toSubstituteForm,
@@ -15,6 +16,7 @@ import {
 export interface SubstituteRequest {
   form: SubstituteForm;
   errors: SubstituteFormErrors;
+  /** Null once the form differs from it: it would seem to respect an exclusion that it never had. */
   result: SubstituteResult | null;
   failure: ApiFailure | null;
   isLoading: boolean;
@@ -36,6 +38,7 @@ export function useSubstituteRequest(initialIngredient: string): SubstituteReque
     substitutesApi.useSuggestSubstitutesMutation();
   const { runWithConsent, consentSheet } = useAiConsent();
   const errors = validateSubstituteForm(form);
+  const latestResult = earlierResult ?? data;
 
   const submit = (): void => {
     const hasErrors = Object.values(errors).some(Boolean);
@@ -59,7 +62,7 @@ export function useSubstituteRequest(initialIngredient: string): SubstituteReque
   return {
     form,
     errors: hasSubmitted ? errors : {},
-    result: earlierResult ?? data ?? null,
+    result: latestResult && isResultCurrent(latestResult, form) ? latestResult : null,
     failure: error ? toApiFailure(error) : null,
     isLoading,
     consentSheet,
