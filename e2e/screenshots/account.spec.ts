@@ -152,6 +152,19 @@ test('delete account', async ({ page, phone, chef, capture }) => {
   await capture('delete-account-confirm');
 });
 
+test('recovery', async ({ page, phone, chef, capture, consoleProblems }) => {
+  await phone.open(chef);
+  await pressButton(page, 'New find');
+  await page.getByRole('textbox', { name: 'Ingredient' }).fill('Saffron');
+  // The preview's map calls this constructor as it mounts.
+  await page.evaluate(() => Reflect.deleteProperty(window, 'ResizeObserver'));
+
+  await pressButton(page, /^Change location/);
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  consoleProblems.splice(0);
+  await capture('recovery', { withSmallScreen: true });
+});
+
 test('about', async ({ page, phone, chef, capture }) => {
   await phone.open(chef);
   await openSettings(page);
