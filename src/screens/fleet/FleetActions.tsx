@@ -1,7 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -12,7 +12,7 @@ const ACTIONS = {
   chooseOwner: { label: 'Transfer ownership', icon: Crown, isDestructive: false },
   ownerLeave: { label: 'Leave fleet', icon: DoorOpen, isDestructive: false },
   leave: { label: 'Leave fleet', icon: DoorOpen, isDestructive: true },
-  delete: { label: 'Delete fleet', icon: Trash2, isDestructive: true },
+  delete: { label: 'Delete fleet', icon: Trash, isDestructive: true },
 };
 
 interface FleetActionsProps {

@@ -1,9 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/DeviceAdapters';
 import { Button } from '../../components/Button';
-import { useToast } from '../../components/Toast';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import type { Fleet } from '../../services/apiTypes';
 import { createInvitation } from './fleetInput';
 
@@ -15,15 +14,14 @@ export function ShareCodeButton({
   fleet: { name, inviteCode },
 }: ShareCodeButtonProps): ReactElement {
   const { sharing } = useAdapters();
-  const showToast = useToast();
+  const showToastOnFailure = useFailureToast();
 
   const shareCode = (): void => {
     if (inviteCode) {
-      sharing
-        .shareText(createInvitation(name, inviteCode))
-        .catch(() =>
-          showToast({ message: "Couldn't share the code. Try again.", icon: CircleAlert }),
-        );
+      showToastOnFailure(
+        sharing.shareText(createInvitation(name, inviteCode)),
+        "Couldn't share the code. Try again.",
+      );
     }
   };
 

@@ -11,6 +11,8 @@ export function describeDeparture({
   fleetName,
   wasVoluntary,
   draftCount,
+  droppedVisitCount,
+  droppedVisitNotes,
 }: Departure): DepartureText {
   const name = fleetName ?? 'your fleet';
   const sentences = [
@@ -18,6 +20,8 @@ export function describeDeparture({
     "The fleet's finds are no longer on this phone.",
     draftCount > 0 &&
       `Your unsent work is kept as ${formatCount(draftCount, 'draft')} for your next fleet.`,
+    droppedVisitCount > 0 && `${formatCount(droppedVisitCount, 'visit')} could not be sent.`,
+    ...droppedVisitNotes.map(note => `Your note: “${note}”`),
   ];
   return {
     title: wasVoluntary ? `You have left ${name}` : `You are no longer in ${name}`,

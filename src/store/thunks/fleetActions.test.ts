@@ -46,6 +46,32 @@ describe('leaveFleet', () => {
     expect(selectDeparture(store.getState())).toMatchObject({ wasVoluntary: true });
   });
 
+  it('counts as voluntary when the fleet is pulled during the request', async () => {
+    const { store, network, fleet } = await startAs('member');
+    const releaseRequest = network.holdRequests(LEAVE_ROUTE);
+    const leaving = store.dispatch(leaveFleet(fleet.id));
+
+    await store.dispatch(refreshAccount());
+    releaseRequest();
+    await leaving;
+
+    expect(selectDeparture(store.getState())).toMatchObject({ wasVoluntary: true });
+  });
+
+  it('does not hide a later removal when the request never arrived', async () => {
+    const { store, network, database, user, fleet, waitUntilIdle } = await startAs('member');
+    network.dropRequests(LEAVE_ROUTE);
+    await expect(store.dispatch(leaveFleet(fleet.id))).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+    await waitUntilIdle();
+
+    removeMembership(database, user);
+    await store.dispatch(refreshAccount());
+
+    expect(selectDeparture(store.getState())).toMatchObject({ wasVoluntary: false });
+  });
+
   it('does not hide a later removal after the server has refused it', async () => {
     const { store, network, database, user, fleet } = await startAs('member');
     network.respondWithError(LEAVE_ROUTE, 409, 'owner_must_transfer');

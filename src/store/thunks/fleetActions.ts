@@ -103,12 +103,12 @@ function awaitDeparture(request: { unwrap: () => Promise<unknown> }): AppThunk<P
       // A repeat after a lost response gets fleet_not_found, and has nothing left to do.
       if (failure.code !== 'fleet_not_found') {
         const isOutcomeUnknown = isOutage(failure) || isInternalError(failure);
-        if (!isOutcomeUnknown) {
-          dispatch(leaveRequestChanged(false));
-        }
+        dispatch(leaveRequestChanged(isOutcomeUnknown));
         throw error;
       }
     }
+    // A pull of the fleet during the request clears the intent.
+    dispatch(leaveRequestChanged(true));
     dispatch(exitFleet());
   };
 }

@@ -12,6 +12,7 @@ import { TransferSheet } from './TransferSheet';
 
 export function FleetSheets({
   member,
+  firstSheetName,
   openSheet,
   getSheetProps,
 }: FleetSheetController): ReactElement {
@@ -38,7 +39,11 @@ export function FleetSheets({
             onTransfer={() => openSheet('transfer')}
             onRemove={() => openSheet('removeMember')}
           />
-          <TransferSheet {...getSheetProps('transfer')} member={member} />
+          <TransferSheet
+            {...getSheetProps('transfer')}
+            member={member}
+            onTransferred={firstSheetName === 'ownerLeave' ? () => openSheet('leave') : undefined}
+          />
           <RemoveMemberSheet {...getSheetProps('removeMember')} member={member} />
         </>
       )}

@@ -6,13 +6,23 @@ import { useAppDispatch } from '../../../store/hooks';
 import { updateFleet } from '../../../store/thunks/fleetActions';
 import type { MemberSheetProps } from '../sheetTypes';
 
-export function TransferSheet({ fleet, member, ...sheetProps }: MemberSheetProps): ReactElement {
+interface TransferSheetProps extends MemberSheetProps {
+  onTransferred?: () => void;
+}
+
+export function TransferSheet({
+  fleet,
+  member,
+  onTransferred,
+  ...sheetProps
+}: TransferSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
 
   const confirmTransfer = async (): Promise<void> => {
     await dispatch(updateFleet(fleet.id, { ownerId: member.userId }));
     showToast({ message: `${member.displayName} is now the owner`, icon: Crown });
+    onTransferred?.();
   };
 
   return (
