@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { SearchWarmUp } from '../components/SearchWarmUp';
 import { LogbookScreen } from '../screens/logbook/LogbookScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -15,11 +16,14 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Logbook" component={LogbookScreen} />
-      <Tab.Screen name="Substitutes" component={SubstitutesScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      <SearchWarmUp />
+      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Logbook" component={LogbookScreen} />
+        <Tab.Screen name="Substitutes" component={SubstitutesScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

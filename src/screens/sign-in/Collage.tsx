@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Image, useWindowDimensions, View } from 'react-native';
 import bread from '../../../assets/images/bread.jpg';
 import cheese from '../../../assets/images/cheese.jpg';
 import chillies from '../../../assets/images/chillies.jpg';
@@ -10,7 +9,7 @@ import olives from '../../../assets/images/olives.jpg';
 import sardines from '../../../assets/images/sardines.jpg';
 import spices from '../../../assets/images/spices.jpg';
 import tomatoes from '../../../assets/images/tomatoes.jpg';
-import { useTheme } from '../../theme/ThemeProvider';
+import { BackgroundFade } from '../../components/BackgroundFade';
 import { radius } from '../../theme/themes';
 
 const ROWS = [
@@ -19,10 +18,16 @@ const ROWS = [
   [tomatoes, lemons, spices],
 ];
 const TILE_TO_WINDOW_WIDTH_RATIO = 0.42;
+/** The top is partly covered so that the status bar stays legible. */
+const FADE_STOPS = [
+  { offset: 0, opacity: 0.7 },
+  { offset: 0.22, opacity: 0 },
+  { offset: 0.6, opacity: 0 },
+  { offset: 0.98, opacity: 1 },
+];
 
 /** Fills its parent with tilted market pictures that fade into the background. */
 export function Collage(): ReactElement {
-  const { background } = useTheme().colors;
   const tileSize = useWindowDimensions().width * TILE_TO_WINDOW_WIDTH_RATIO;
   const tileStyle = { width: tileSize, height: tileSize, borderRadius: radius.sheet };
 
@@ -37,18 +42,7 @@ export function Collage(): ReactElement {
           </View>
         ))}
       </View>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id="collage-fade" x1="0" y1="0" x2="0" y2="1">
-            {/* The top is veiled so that the status bar stays legible. */}
-            <Stop offset="0" stopColor={background} stopOpacity={0.7} />
-            <Stop offset="0.22" stopColor={background} stopOpacity={0} />
-            <Stop offset="0.6" stopColor={background} stopOpacity={0} />
-            <Stop offset="0.98" stopColor={background} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#collage-fade)" />
-      </Svg>
+      <BackgroundFade stops={FADE_STOPS} />
     </View>
   );
 }
