@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonVariant } from './Button';
 import { Sheet } from './Sheet';
@@ -22,13 +22,27 @@ export function ConfirmSheet({
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
+  // An action that leaves the screen unmounts this component, but its buttons stay while the
+  // sheet slides out. A second tap on one must not run the action again.
+  const isMountedRef = useRef(false);
+  useLayoutEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   return (
     <Sheet {...sheetProps}>
       <Typography color="textSecondary">{message}</Typography>
       {children}
       <View className="gap-2.5 pt-2">
-        {actions.map(action => (
-          <Button key={action.label} {...action} />
+        {actions.map(({ onPress, ...buttonProps }) => (
+          <Button
+            key={buttonProps.label}
+            {...buttonProps}
+            onPress={() => isMountedRef.current && onPress()}
+          />
         ))}
         <Button label={cancelLabel} variant="outline" onPress={sheetProps.onClose} />
       </View>

@@ -77,11 +77,13 @@ export function Sheet({
       role="dialog"
       aria-modal
       aria-label={title}
-      style={
+      style={[
         isFullHeight
           ? [styles.fill, { paddingBottom: keyboardHeight }]
-          : { paddingBottom: Math.max(insets.bottom, keyboardHeight + MIN_BOTTOM_PADDING) }
-      }
+          : { paddingBottom: Math.max(insets.bottom, keyboardHeight + MIN_BOTTOM_PADDING) },
+        // The second tap of a double tap lands on the sheet while it slides out.
+        !isOpen && styles.inert,
+      ]}
     >
       <SheetHeader title={title} onClose={onClose} />
       <View className={isFullHeight ? 'flex-1' : 'gap-3 px-5'}>{children}</View>
@@ -115,4 +117,8 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, passThrough: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'box-none' },
+});
