@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Draft } from '../../store/drafts/draft';
 import { useAppSelector } from '../../store/hooks';
 import { selectFinds } from '../../store/selectors/finds';
@@ -8,10 +8,6 @@ import { selectLastOpenedAtByFindId } from '../../store/slices/explored';
 import { selectUserId } from '../../store/slices/session';
 import type { RootState } from '../../store/types';
 import { createLogbook, type Logbook } from '../../utils/logbook';
-import { warmSearchText } from '../../utils/logbookSearch';
-
-/** About 5 ms of work without a JIT compiler, which fits in a frame. */
-const WARM_UP_SLICE_SIZE = 250;
 
 function isAlwaysEqual(): boolean {
   return true;
@@ -20,20 +16,6 @@ function isAlwaysEqual(): boolean {
 /** Keeps the last value while the screen is hidden, so nothing derived from it is recomputed. */
 function useSelectorWhileFocused<Value>(selector: (state: RootState) => Value): Value {
   return useAppSelector(selector, useIsFocused() ? Object.is : isAlwaysEqual);
-}
-
-function useSearchWarmUp({ distinctFinds, userId }: Logbook): void {
-  useEffect(() => {
-    let timer = setTimeout(() => warmSlice(0), 0);
-    function warmSlice(start: number): void {
-      const end = start + WARM_UP_SLICE_SIZE;
-      warmSearchText(distinctFinds.slice(start, end), userId);
-      if (end < distinctFinds.length) {
-        timer = setTimeout(() => warmSlice(end), 0);
-      }
-    }
-    return () => clearTimeout(timer);
-  }, [distinctFinds, userId]);
 }
 
 /** Returns the chef's whole history and drafts, as of the last time the screen was visible. */
@@ -46,6 +28,5 @@ export function useLogbookData(): { logbook: Logbook; drafts: Draft[] } {
     () => createLogbook(finds, lastOpenedAtByFindId, userId),
     [finds, lastOpenedAtByFindId, userId],
   );
-  useSearchWarmUp(logbook);
   return { logbook, drafts };
 }
