@@ -5,8 +5,14 @@ import { Button } from './Button';
 
 /** Offered before an action that takes the chef's logbook off the phone. */
 export function ExportLogbookButton(): ReactElement {
-  const exportLogbook = useLogbookExport();
+  const { exportLogbook, isExporting } = useLogbookExport();
   return (
-    <Button label="Export my logbook" icon={Download} variant="secondary" onPress={exportLogbook} />
+    <Button
+      label="Export my logbook"
+      icon={Download}
+      variant="secondary"
+      isLoading={isExporting}
+      onPress={exportLogbook}
+    />
   );
 }

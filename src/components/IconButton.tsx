@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 import { shadows } from '../theme/shadows';
+import { useTheme } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
 
 const VARIANTS = {
@@ -32,6 +33,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
+  isLoading?: boolean;
 }
 
 export function IconButton({
@@ -39,17 +41,25 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  isLoading = false,
 }: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
   const { className, color, iconSize, style } = VARIANTS[variant];
   return (
     <Pressable
       role="button"
       aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={onPress}
       className={clsx('items-center justify-center rounded-pill active:opacity-70', className)}
       style={style}
     >
-      <Icon icon={icon} size={iconSize} color={color} />
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon icon={icon} size={iconSize} color={color} />
+      )}
     </Pressable>
   );
 }

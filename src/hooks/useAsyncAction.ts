@@ -24,7 +24,7 @@ function describeFailure(failure: ApiFailure, overrides: MessageOverrides): stri
   return overrides[failure.code] ?? getFailureMessage(failure);
 }
 
-/** Tracks the progress and the failure of an action that needs the server. */
+/** Tracks the progress and the failure of an asynchronous action. */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   messageOverrides: MessageOverrides = {},

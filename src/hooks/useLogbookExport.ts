@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useRef } from 'react';
 import { useToast } from '../components/Toast';
 import { useAppDispatch } from '../store/hooks';
 import { type ExportOutcome, shareLogbookCsv } from '../store/thunks/logbookExport';
+import { useAsyncAction } from './useAsyncAction';
 
 const MESSAGES: Record<Exclude<ExportOutcome, 'shared'> | 'failed', string> = {
   empty: 'Nothing to export yet. Log a find or confirm a visit first.',
@@ -10,21 +10,20 @@ const MESSAGES: Record<Exclude<ExportOutcome, 'shared'> | 'failed', string> = {
   failed: "Couldn't export your logbook. Check that the phone has free space.",
 };
 
-/** Returns a function that shares the logbook as CSV, and explains in a toast when it cannot. */
-export function useLogbookExport(): () => Promise<void> {
+interface LogbookExport {
+  /** Shares the logbook as CSV, and explains in a toast when it cannot. */
+  exportLogbook: () => void;
+  isExporting: boolean;
+}
+
+export function useLogbookExport(): LogbookExport {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const isExportingRef = useRef(false);
-
-  return async () => {
-    if (isExportingRef.current) {
-      return;
-    }
-    isExportingRef.current = true;
+  const { run, isPending } = useAsyncAction(async () => {
     const outcome = await dispatch(shareLogbookCsv()).catch(() => 'failed' as const);
-    isExportingRef.current = false;
     if (outcome !== 'shared') {
       showToast({ message: MESSAGES[outcome], icon: CircleAlert });
     }
-  };
+  });
+  return { exportLogbook: () => void run(), isExporting: isPending };
 }

@@ -105,6 +105,17 @@ it('exports a CSV file offline', async () => {
   expect(bytes.toString()).toContain('Crème fraîche');
 });
 
+it('shows that an export is in progress', async () => {
+  const scenario = await createScenario();
+  scenario.addFind();
+  await openLogbook(scenario);
+  scenario.device.adapters.sharing.shareFile.mockReturnValue(new Promise(() => undefined));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Export logbook' }));
+
+  expect(await screen.findByRole('button', { name: 'Export logbook', busy: true })).toBeDisabled();
+});
+
 describe('before the first full pull ends', () => {
   async function createUnsyncedScenario() {
     const scenario = await createScenario();

@@ -7,7 +7,7 @@ import { useLogbookExport } from '../../hooks/useLogbookExport';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 
 export function LogbookTitle({ subtitle }: { subtitle: string }): ReactElement {
-  const exportLogbook = useLogbookExport();
+  const { exportLogbook, isExporting } = useLogbookExport();
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
@@ -22,7 +22,8 @@ export function LogbookTitle({ subtitle }: { subtitle: string }): ReactElement {
         icon={Share}
         label="Export logbook"
         variant="outline"
-        onPress={() => void exportLogbook()}
+        isLoading={isExporting}
+        onPress={exportLogbook}
       />
     </View>
   );
