@@ -24,19 +24,38 @@ test("offers no Edit or Delete on another chef's find, and the server refuses an
   expect((await chef.getFind(find.id)).ingredient).toBe('Sardines');
 });
 
-test("deletes the chef's own find", async ({ page, phone, chef }) => {
+test("deletes the chef's own find and leaves once for a double tap", async ({
+  page,
+  phone,
+  chef,
+}) => {
   await chef.createFind();
   await phone.open(chef);
   await openOwnFind(page, 'Menton lemons');
 
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByRole('button', { name: 'Delete find' }).click();
+  await page.getByRole('button', { name: 'Delete find' }).dblclick({ delay: 50 });
 
   await expect(page.getByRole('alert')).toHaveText('Find deleted');
   await expect(page.getByText('Your logbook is empty')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect.poll(() => chef.listFinds()).toEqual([]);
+});
+
+test('keeps a slow drag past the middle on the next photo', async ({ page, phone, chef }) => {
+  await chef.createFind({ photos: ['lemons', 'limes'] });
+  await phone.open(chef);
+  await openOwnFind(page, 'Menton lemons');
+  await page.getByRole('button', { name: 'Photo 1 of 2' }).hover({ position: { x: 340, y: 180 } });
+
+  await page.mouse.down();
+  await page.mouse.move(60, 180, { steps: 5 });
+  // A vertical movement leaves the release without horizontal velocity.
+  await page.mouse.move(60, 210, { steps: 30 });
+  await page.mouse.up();
+
+  await expect(page.getByText('2 / 2')).toBeVisible();
 });
 
 test('swipes to a photo and zooms it in the viewer', async ({ page, phone, chef }) => {

@@ -87,6 +87,20 @@ test("another chef's text-only find", async ({ page, phone, chef, secondChef, ca
   await capture('deleted');
 });
 
+test('the sheets on a small screen', async ({ page, phone, chef, capture }) => {
+  const find = await chef.createFind();
+  await phone.open(chef);
+  await phone.setScreen('small');
+  await openOwnFind(page, find.ingredient);
+  await page.getByRole('button', { name: 'Confirm visit' }).click();
+  await page.getByRole('button', { name: 'Add a note' }).click();
+  await capture('visit-note-small');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await capture('actions-small');
+});
+
 test('offline, with the longest text', async ({ page, phone, chef, capture }) => {
   await chef.createFind({
     ingredient: 'Hand-dived Orkney scallops in the shell, extra large, from the Tuesday boat',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -15,7 +15,7 @@ export function AccountActions(): ReactElement {
         <ListRow label="Sign out" icon={LogOut} onPress={() => setIsSignOutOpen(true)} />
         <ListRow
           label="Delete account"
-          icon={Trash2}
+          icon={Trash}
           isDestructive
           onPress={() => navigation.navigate('DeleteAccount')}
         />

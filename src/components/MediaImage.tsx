@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../adapters/DeviceAdapters';
 import type { ImageProps } from '../adapters/media';
 import { type MediaVariant, useMediaSource } from '../hooks/useMediaSource';
@@ -22,8 +22,10 @@ export function MediaImage({
   const { Image } = useAdapters();
   const source = useMediaSource(mediaId, variant, isRequested);
   return (
-    <View aria-hidden className="absolute bottom-0 left-0 right-0 top-0">
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
       <Image source={source} resizeMode={resizeMode} {...imageProps} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

@@ -53,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             </Typography>
             {option.count !== undefined && (
               <Typography
-                variant="badge"
+                variant="labelSmall"
                 color={option.count > 0 ? 'primary' : 'textSecondary'}
                 maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >

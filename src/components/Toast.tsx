@@ -21,6 +21,7 @@ const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 /** Clears the tab bar and a screen's pinned button. */
 const BOTTOM_CLEARANCE = 96;
+const MIN_HEIGHT = 50;
 
 interface ToastContent {
   message: string;
@@ -53,7 +54,7 @@ export function useToastClearance(): number {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastContent | null>(null);
-  const [toastHeight, setToastHeight] = useState(0);
+  const [toastHeight, setToastHeight] = useState(MIN_HEIGHT);
   const bottom = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
 
   const showToast = useCallback((content: ToastContent) => {
@@ -89,8 +90,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         >
           <View
             role="alert"
-            className="min-h-[50px] flex-row items-center gap-3 rounded-2xl bg-text px-4 py-2"
-            style={shadows.floating}
+            className="flex-row items-center gap-3 rounded-2xl bg-text px-4 py-2"
+            style={[shadows.floating, { minHeight: MIN_HEIGHT }]}
             onLayout={event => setToastHeight(event.nativeEvent.layout.height)}
           >
             {toast.icon && <Icon icon={toast.icon} color="background" />}

@@ -26,14 +26,14 @@ interface DetailFooterProps {
 export function DetailFooter({ findId, actions }: DetailFooterProps): ReactElement {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
+  const isWideEnoughForIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   return (
     <ScreenFooter>
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           label="Substitutes"
           variant="secondary"
-          icon={hasRoomForIcons ? ArrowLeftRight : undefined}
+          icon={isWideEnoughForIcons ? ArrowLeftRight : undefined}
           onPress={() => navigation.navigate('FindSubstitutes', { findId })}
           className="grow"
         />

@@ -45,7 +45,7 @@ export function DetailTopBar({
       {isOverPhoto && <BackgroundFade stops={PHOTO_FADE_STOPS} />}
       <Animated.View
         aria-hidden
-        style={[StyleSheet.absoluteFill, isOpaque ? null : styles.untouchable, fadeStyle]}
+        style={[StyleSheet.absoluteFill, isOpaque ? null : styles.inert, fadeStyle]}
       >
         <View
           className="flex-1 justify-center border-b border-border bg-background px-[76px]"
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     pointerEvents: 'box-none',
   },
-  untouchable: { pointerEvents: 'none' },
+  inert: { pointerEvents: 'none' },
 });

@@ -11,6 +11,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/Toast';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import type { Find } from '../../services/apiTypes';
 import { STORAGE_FAILURE_MESSAGE } from '../../services/failureMessages';
@@ -18,7 +19,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/slices/session';
 import { deleteFind } from '../../store/thunks/writes';
 import { formatShareText } from './shareText';
-import { useFailureToast } from './useFailureToast';
 
 interface FindActionsSheetProps {
   find: Find;
@@ -36,7 +36,7 @@ export function FindActionsSheet({ find, isOpen, onClose }: FindActionsSheetProp
   const isAuthor = useAppSelector(selectUserId) === find.authorId;
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
-  const closeThen = (action: () => void) => (): void => {
+  const closeAndRun = (action: () => void) => (): void => {
     onClose();
     action();
   };
@@ -57,20 +57,20 @@ export function FindActionsSheet({ find, isOpen, onClose }: FindActionsSheetProp
     <>
       <Sheet isOpen={isOpen} onClose={onClose} title={find.ingredient}>
         <ListGroup>
-          <ListRow label="Share" icon={Share} onPress={closeThen(share)} />
-          <ListRow label="Show on the map" icon={MapPin} onPress={closeThen(showOnMap)} />
+          <ListRow label="Share" icon={Share} onPress={closeAndRun(share)} />
+          <ListRow label="Show on the map" icon={MapPin} onPress={closeAndRun(showOnMap)} />
           {isAuthor && (
-            <ListRow label="Edit" icon={Pencil} onPress={closeThen(() => openEdit(find.id))} />
+            <ListRow label="Edit" icon={Pencil} onPress={closeAndRun(() => openEdit(find.id))} />
           )}
           {isAuthor ? (
             <ListRow
               label="Delete"
               icon={Trash}
               isDestructive
-              onPress={closeThen(() => setIsConfirmingDeletion(true))}
+              onPress={closeAndRun(() => setIsConfirmingDeletion(true))}
             />
           ) : (
-            <ListRow label="Report" icon={Flag} onPress={closeThen(report)} />
+            <ListRow label="Report" icon={Flag} onPress={closeAndRun(report)} />
           )}
         </ListGroup>
       </Sheet>

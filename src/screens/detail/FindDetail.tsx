@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SavedSubstitutes } from '../../components/SavedSubstitutes';
-import { UnsentFindBanner } from '../../components/UnsentFindBanner';
 import type { Find } from '../../services/apiTypes';
 import { radius } from '../../theme/themes';
 import { DetailFooter } from './DetailFooter';
@@ -13,6 +12,7 @@ import { FindNotes } from './FindNotes';
 import { FindSummary } from './FindSummary';
 import { LocationCard } from './LocationCard';
 import { SupplierFinds } from './SupplierFinds';
+import { UnsentFindBanner } from './UnsentFindBanner';
 import { useVisitActions } from './useVisitActions';
 import { VisitSheet } from './VisitSheet';
 import { VisitsSection } from './VisitsSection';
@@ -64,6 +64,7 @@ export function FindDetail({ find }: { find: Find }): ReactElement {
         <VisitSheet
           key={editedVisit.visitDate}
           visit={editedVisit}
+          shouldFocusNote={visitActions.isAddingNote}
           onDone={visitActions.stopEditing}
         />
       )}

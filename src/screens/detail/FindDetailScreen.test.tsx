@@ -1,41 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteFindRecord } from '../../../dev/fake-api/database';
-import { ANTIBES, buildMediaItem, buildVisit } from '../../../test-utils/factories';
-import { renderApp } from '../../../test-utils/renderApp';
-import { createScenario } from '../../../test-utils/scenario';
-import type { Find } from '../../services/apiTypes';
+import { ANTIBES, buildMediaItem } from '../../../test-utils/factories';
+import { openFind, pressButton } from '../../../test-utils/findDetail';
 import { selectOperations } from '../../store/slices/outbox';
 import { preferencesChanged } from '../../store/slices/preferences';
 import { refreshAccount } from '../../store/thunks/session';
-import { formatLocalTimestamp } from '../../utils/dates';
-
-async function openFind(getFields: (userId: string) => Partial<Find> = () => ({})) {
-  const scenario = await createScenario();
-  const find = scenario.addFind(getFields(scenario.user.id));
-  const app = await renderApp(scenario);
-  await app.navigate('FindDetail', { findId: find.id });
-  await screen.findByRole('button', { name: 'Confirm visit' });
-  await scenario.waitUntilIdle();
-  return { scenario, find, app };
-}
-
-function openVisitedFind() {
-  return openFind(userId => ({ visits: [buildVisit({ userId, note: 'Old note' })] }));
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function queryFullPhoto() {
   return screen
     .queryAllByTestId('image', { includeHiddenElements: true })
     .find(image => image.props.source.uri.endsWith('/full'));
-}
-
-async function typeNote(note: string) {
-  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), note);
 }
 
 describe('the find', () => {
@@ -44,6 +19,20 @@ describe('the find', () => {
 
     expect(screen.getByText('Cash only.')).toBeOnTheScreen();
     expect(screen.queryByText(/^(Quality|Price|Availability)$/)).toBeNull();
+  });
+
+  it("opens the supplier's other find once for a double tap", async () => {
+    const { scenario, find, app } = await openFind(() => ({ supplierName: 'Chez Odile' }));
+    scenario.addFind({ ingredient: 'Pink garlic', supplierName: 'Chez Odile' });
+    await app.store.dispatch(refreshAccount());
+    const row = await screen.findByRole('button', { name: /Pink garlic/ });
+
+    fireEvent.press(row);
+    fireEvent.press(row);
+    await screen.findByRole('heading', { name: 'Pink garlic' });
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: find.ingredient })).toBeOnTheScreen();
   });
 
   it('opens directions to it', async () => {
@@ -99,113 +88,6 @@ describe('the find', () => {
   });
 });
 
-describe('visits', () => {
-  it('refuses a second confirmation offline', async () => {
-    const { scenario } = await openFind();
-    scenario.device.setConnected(false);
-
-    await pressButton('Confirm visit');
-    await pressButton('Confirm visit');
-
-    expect(await screen.findByText('Already confirmed today')).toBeOnTheScreen();
-    expect(screen.getByText('1 visit by 1 chef')).toBeOnTheScreen();
-  });
-
-  it('offers the note after recording the visit', async () => {
-    const { scenario, find } = await openFind();
-
-    await pressButton('Confirm visit');
-    await pressButton('Add a note');
-    await typeNote('  New harvest is in. ');
-    expect(screen.getByText('Everyone in North Star can read this note.')).toBeOnTheScreen();
-    await pressButton('Save');
-
-    await waitFor(() => expect(find.visits).toMatchObject([{ note: 'New harvest is in.' }]));
-    expect(scenario.device.adapters.haptics.playFeedback).toHaveBeenCalledWith('success');
-  });
-
-  it('changes a visit to "It wasn\'t there" and keeps its note', async () => {
-    const { find } = await openVisitedFind();
-
-    await pressButton(/^Edit your visit/);
-    await userEvent.press(await screen.findByRole('radio', { name: "It wasn't there" }));
-    await pressButton('Save');
-
-    expect(await screen.findByText('Not there today · 1 visit')).toBeOnTheScreen();
-    await waitFor(() =>
-      expect(find.visits).toMatchObject([{ outcome: 'not_found', note: 'Old note' }]),
-    );
-  });
-
-  it('refuses a note over 300 characters', async () => {
-    await openVisitedFind();
-
-    await pressButton(/^Edit your visit/);
-    await typeNote('a'.repeat(301));
-
-    expect(await screen.findByText('That is 1 character too long.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-  });
-
-  it('asks before dropping a typed note', async () => {
-    await openVisitedFind();
-
-    await pressButton(/^Edit your visit/);
-    await typeNote('Half a thought');
-    await pressButton('Close');
-    await pressButton('Keep editing');
-
-    expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
-  });
-
-  it("saves a typed note on another phone's visit when that one came first", async () => {
-    const { scenario, find } = await openFind();
-    scenario.device.setConnected(false);
-    await pressButton('Confirm visit');
-    await pressButton('Add a note');
-    await typeNote('Landed at six.');
-    const visitedAt = formatLocalTimestamp(new Date());
-    const firstVisit = buildVisit({ findId: find.id, userId: scenario.user.id, visitedAt });
-    scenario.changeFind(find, { visits: [firstVisit] });
-
-    scenario.device.setConnected(true);
-    await screen.findByText('Already confirmed today', { includeHiddenElements: true });
-    await scenario.waitUntilIdle();
-    await pressButton('Save');
-
-    await waitFor(() =>
-      expect(find.visits).toMatchObject([{ id: firstVisit.id, note: 'Landed at six.' }]),
-    );
-  });
-
-  it('withdraws the offer of a note on leaving the find', async () => {
-    await openFind();
-    await pressButton('Confirm visit');
-    await screen.findByRole('button', { name: 'Add a note' });
-
-    await pressButton('Back');
-
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Add a note' })).toBeNull());
-  });
-
-  it('removes a visit', async () => {
-    const { find } = await openVisitedFind();
-
-    await pressButton(/^Edit your visit/);
-    await pressButton('Remove visit');
-    await pressButton('Remove');
-
-    await waitFor(() => expect(find.visits).toEqual([]));
-  });
-
-  it("shows another chef's visit without a way to edit it", async () => {
-    await openFind(() => ({ visits: [buildVisit({ note: 'Same price as last season.' })] }));
-
-    expect(screen.getByText('Same price as last season.')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Edit your visit/ })).toBeNull();
-  });
-});
-
 describe('media', () => {
   it('loads a held photo when it is tapped', async () => {
     const { app } = await openFind(() => ({ media: [buildMediaItem()] }));
@@ -228,6 +110,18 @@ describe('media', () => {
     scenario.device.setConnected(true);
 
     await waitFor(() => expect(queryFullPhoto()?.props.source.isCacheOnly).toBe(false));
+  });
+
+  it('retries a failed video on reconnecting', async () => {
+    const { scenario } = await openFind(() => ({ media: [buildMediaItem({ kind: 'video' })] }));
+    await pressButton(/^Play video/);
+    fireEvent(await screen.findByTestId('video-player'), 'error');
+    scenario.device.setConnected(false);
+    await screen.findByText('This video needs a connection');
+
+    scenario.device.setConnected(true);
+
+    expect(await screen.findByTestId('video-player')).toBeOnTheScreen();
   });
 
   it('loads a video only when it is tapped', async () => {

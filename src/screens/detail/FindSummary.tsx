@@ -4,6 +4,7 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { CATEGORY_ICONS } from '../../components/categoryIcons';
 import { FreshnessBadge } from '../../components/FreshnessBadge';
+import { ScreenTitle } from '../../components/ScreenTitle';
 import { Typography } from '../../components/Typography';
 import type { Find } from '../../services/apiTypes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -12,9 +13,6 @@ import { formatFullDate } from '../../utils/dates';
 import { formatAmount, formatPriceUnit } from '../../utils/price';
 import { joinParts } from '../../utils/text';
 import { useChefName } from './useChefName';
-
-/** A longer name takes the smaller heading, so that it does not fill the screen. */
-const MAX_DISPLAY_NAME_LENGTH = 36;
 
 function Price({ find }: { find: Find }): ReactElement | null {
   const { priceAmount, priceCurrency, priceUnit } = find;
@@ -48,13 +46,7 @@ export function FindSummary({ find }: { find: Find }): ReactElement {
         <FreshnessBadge visits={find.visits} showsVisitCount />
       </View>
       <View>
-        <Typography
-          role="heading"
-          variant={find.ingredient.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-          selectable
-        >
-          {find.ingredient}
-        </Typography>
+        <ScreenTitle selectable>{find.ingredient}</ScreenTitle>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           {source ? (
             <Typography color="textSecondary" selectable className="shrink py-0.5">

@@ -7,9 +7,9 @@ import { MapSnippet } from '../../components/MapSnippet';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
 import { useChefPosition } from '../../hooks/useChefPosition';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import type { Find } from '../../services/apiTypes';
 import { formatDistance, getDistanceMeters } from '../../utils/geo';
-import { useFailureToast } from './useFailureToast';
 
 export function LocationCard({ find }: { find: Find }): ReactElement {
   const { sharing } = useAdapters();

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import {
   Carousel,
-  type CarouselPanGesture,
   type CarouselRef,
   type CarouselRenderItem,
 } from 'react-native-reanimated-carousel';
@@ -11,17 +10,11 @@ import { Badge } from '../../components/Badge';
 import type { Find, MediaItem } from '../../services/apiTypes';
 import { mediaOverlay } from '../../theme/themes';
 import { PhotoSlide } from './PhotoSlide';
+import { useCarouselGesture } from './useCarouselGesture';
 import { VideoSlide } from './VideoSlide';
 
-const SWIPE_THRESHOLD = 10;
 /** The current slide and its neighbours. The other photos are not downloaded yet. */
 const RENDERED_SLIDE_COUNT = 3;
-
-/** Leaves vertical drags to the page's scroll view. */
-function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
-  gesture.config.touchAction = 'pan-y';
-}
 
 interface MediaCarouselProps {
   find: Find;
@@ -36,6 +29,11 @@ export function MediaCarousel({ find, height }: MediaCarouselProps): ReactElemen
   const isMovingRef = useRef(false);
   const [currentIndex, setCurrentIndex] = useState(0);
   const { media, category } = find;
+  const handleSnap = useCallback((index: number) => {
+    isMovingRef.current = false;
+    setCurrentIndex(index);
+  }, []);
+  const gestureProps = useCarouselGesture(width, handleSnap);
 
   const renderSlide: CarouselRenderItem<MediaItem> = ({ item, index }) => {
     const slideProps = {
@@ -69,12 +67,9 @@ export function MediaCarousel({ find, height }: MediaCarouselProps): ReactElemen
         scrollEnabled={media.length > 1}
         overscrollEnabled={false}
         renderWindowSize={RENDERED_SLIDE_COUNT}
-        onConfigurePanGesture={configurePanGesture}
+        {...gestureProps}
         onScrollStart={() => (isMovingRef.current = true)}
-        onSnapToItem={index => {
-          isMovingRef.current = false;
-          setCurrentIndex(index);
-        }}
+        onSnapToItem={handleSnap}
       />
       {media.length > 1 && (
         <Pressable

@@ -12,7 +12,7 @@ import { DeletedFind } from './DeletedFind';
 import { PhotoGallery } from './PhotoGallery';
 import { VideoPlayback } from './VideoPlayback';
 
-/** Shows a find's photos, or one of its videos, on a dark ground in either theme. */
+/** Shows a find's photos, or one of its videos, on a dark background in either theme. */
 export function MediaViewerScreen({
   navigation,
   route,

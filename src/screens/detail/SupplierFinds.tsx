@@ -17,8 +17,14 @@ export function SupplierFinds({ find }: { find: Find }): ReactElement | null {
   if (supplierFinds.length === 0) {
     return null;
   }
+  const openFind = (findId: string): void => {
+    // The second tap of a double tap would push the same find again.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.push('FindDetail', { findId }));
+    }
+  };
   return (
-    <View>
+    <View className="pt-2">
       <Typography role="heading" variant="title">
         Also from {find.supplierName}
       </Typography>
@@ -30,7 +36,7 @@ export function SupplierFinds({ find }: { find: Find }): ReactElement | null {
             key={other.id}
             find={other}
             detail={formatDay(other.createdAt)}
-            onPress={findId => navigation.dispatch(StackActions.push('FindDetail', { findId }))}
+            onPress={openFind}
           />
         )}
       />

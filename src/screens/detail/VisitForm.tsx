@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type Ref, useState } from 'react';
+import { type TextInput, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
@@ -23,6 +23,7 @@ export interface VisitValues {
 
 interface VisitFormProps {
   initialValues: VisitValues;
+  noteRef: Ref<TextInput>;
   onChange: (values: VisitValues) => void;
   onSave: () => void;
   onRemove: () => void;
@@ -30,7 +31,7 @@ interface VisitFormProps {
 
 /** Holds the text itself: a sheet passes props down a frame late, which makes the cursor jump. */
 export function VisitForm(props: VisitFormProps): ReactElement {
-  const { initialValues, onChange, onSave, onRemove } = props;
+  const { initialValues, noteRef, onChange, onSave, onRemove } = props;
   const fleetName = useAppSelector(state => selectFleet(state)?.name) ?? 'your fleet';
   const [values, setValues] = useState(initialValues);
   const error = getLengthError(values.note, MAX_NOTE_LENGTH);
@@ -51,6 +52,7 @@ export function VisitForm(props: VisitFormProps): ReactElement {
         onChange={outcome => changeValues({ outcome })}
       />
       <TextField
+        ref={noteRef}
         label="Note (optional)"
         placeholder="Price, quality, who to ask for"
         hint={`Everyone in ${fleetName} can read this note.`}

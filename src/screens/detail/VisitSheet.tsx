@@ -1,29 +1,31 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/Toast';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import type { Visit } from '../../services/apiTypes';
 import { STORAGE_FAILURE_MESSAGE } from '../../services/failureMessages';
 import { useAppDispatch } from '../../store/hooks';
 import { deleteVisit, updateVisit } from '../../store/thunks/writes';
 import { formatShortDate } from '../../utils/dates';
-import { useFailureToast } from './useFailureToast';
 import { VisitForm, type VisitValues } from './VisitForm';
 
 interface VisitSheetProps {
   visit: Visit;
+  shouldFocusNote: boolean;
   /** Called once the visit is saved or removed, or the chef has left it as it was. */
   onDone: () => void;
 }
 
 /** Edits one of the chef's visits. It opens when mounted. */
-export function VisitSheet({ visit, onDone }: VisitSheetProps): ReactElement {
+export function VisitSheet({ visit, shouldFocusNote, onDone }: VisitSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const reportFailure = useFailureToast();
+  const noteRef = useRef<TextInput>(null);
   const savedValues = { outcome: visit.outcome, note: visit.note ?? '' };
   const [values, setValues] = useState<VisitValues>(savedValues);
   const [step, setStep] = useState<'editing' | 'discarding' | 'removing'>('editing');
@@ -56,10 +58,12 @@ export function VisitSheet({ visit, onDone }: VisitSheetProps): ReactElement {
       <Sheet
         isOpen={step === 'editing'}
         onClose={isNoteChanged || isOutcomeChanged ? () => setStep('discarding') : onDone}
+        onOpened={shouldFocusNote ? () => noteRef.current?.focus() : undefined}
         title={`Your visit on ${formatShortDate(visit.visitDate)}`}
       >
         <VisitForm
           initialValues={values}
+          noteRef={noteRef}
           onChange={setValues}
           onSave={() => reportFailure(save(), STORAGE_FAILURE_MESSAGE)}
           onRemove={() => setStep('removing')}

@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useToday } from '../../hooks/useToday';
 import type { LogbookTab } from '../../navigation/routes';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { LogbookFilter } from '../../utils/logbookSearch';
@@ -111,6 +112,8 @@ function TabList(props: TabListProps): ReactElement {
  * empty and lose its offset. Mounting it again restores the stored position.
  */
 export function LogbookList(props: LogbookListProps): ReactElement {
+  // Rows are memoised, so a new date must mount them again to correct "Today".
+  const listKey = `${props.tab}/${useToday()}`;
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [scrollPositions] = useState(() => new Map<LogbookTab, ScrollPosition>());
   return (
@@ -118,7 +121,7 @@ export function LogbookList(props: LogbookListProps): ReactElement {
       className="flex-1"
       onLayout={({ nativeEvent }) => setIsCollapsed(nativeEvent.layout.height === 0)}
     >
-      {!isCollapsed && <TabList key={props.tab} scrollPositions={scrollPositions} {...props} />}
+      {!isCollapsed && <TabList key={listKey} scrollPositions={scrollPositions} {...props} />}
     </View>
   );
 }

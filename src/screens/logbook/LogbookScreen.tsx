@@ -16,8 +16,8 @@ import { TAB_LABELS, TABS } from './tabs';
 import { useLogbook } from './useLogbook';
 
 const SEARCH_LABEL = 'Search ingredient, supplier or notes';
-/** In points at the normal font scale. */
-const ROOMY_WINDOW = { width: 375, height: 640 };
+/** A smaller window gets the compact layout. In points at the normal font scale. */
+const MIN_REGULAR_WINDOW = { width: 375, height: 640 };
 
 export function LogbookScreen({
   navigation,
@@ -29,20 +29,20 @@ export function LogbookScreen({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const { width, height, fontScale } = useWindowDimensions();
-  const isShortOfRoom =
-    isKeyboardVisible || (logbook.query !== '' && height / fontScale < ROOMY_WINDOW.height);
+  const isTitleHidden =
+    isKeyboardVisible || (logbook.query !== '' && height / fontScale < MIN_REGULAR_WINDOW.height);
   const isComplete = download.status === 'complete';
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="gap-3 px-5 pt-3">
-        {!isShortOfRoom && (
+        {!isTitleHidden && (
           <LogbookTitle subtitle={isComplete ? logbook.totals : 'Not fully downloaded yet'} />
         )}
         <SearchField
           aria-label={SEARCH_LABEL}
           placeholder={
-            width / fontScale < ROOMY_WINDOW.width ? 'Search your logbook' : SEARCH_LABEL
+            width / fontScale < MIN_REGULAR_WINDOW.width ? 'Search your logbook' : SEARCH_LABEL
           }
           value={logbook.query}
           onChangeText={logbook.setQuery}

@@ -61,7 +61,7 @@ export function VisitCard({
         <View className="flex-row items-center gap-3">
           <FindThumbnail category={find.category} media={find.media} size={48} />
           <View className="flex-1">
-            <Typography variant="heading">
+            <Typography variant="heading" numberOfLines={searchWords.length > 0 ? undefined : 2}>
               <HighlightedText text={find.ingredient} words={searchWords} isSerif />
             </Typography>
             <FindSourceLine find={find} searchWords={searchWords} />

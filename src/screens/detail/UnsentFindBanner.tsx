@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getFailureMessage } from '../services/failureMessages';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectFind } from '../store/selectors/finds';
-import { selectSyncState } from '../store/selectors/syncStates';
-import { selectUnsentWork } from '../store/selectors/unsentWork';
-import { releaseHeldUploads, retryFailedWork } from '../store/thunks/unsentWork';
-import { Banner } from './Banner';
-import { describeSyncState } from './syncStateDisplay';
-import { TextButton } from './TextButton';
+import { Banner } from '../../components/Banner';
+import { describeSyncState } from '../../components/syncStateDisplay';
+import { TextButton } from '../../components/TextButton';
+import { getFailureMessage } from '../../services/failureMessages';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectFind } from '../../store/selectors/finds';
+import { selectSyncState } from '../../store/selectors/syncStates';
+import { selectUnsentWork } from '../../store/selectors/unsentWork';
+import { releaseHeldUploads, retryFailedWork } from '../../store/thunks/unsentWork';
 
 interface UnsentFindBannerProps {
   findId: string;
