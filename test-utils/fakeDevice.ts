@@ -114,5 +114,3 @@ export function createFakeDevice(network: FakeNetwork) {
     },
   };
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -45,7 +45,7 @@ function compilePattern(routePattern: string): RegExp {
   return new RegExp(`^${routePattern.replaceAll('*', '.*')}$`);
 }
 
-export function createJsonResponse(status: number, body: unknown): NetworkResponse {
+function createJsonResponse(status: number, body: unknown): NetworkResponse {
   return { status, headers: {}, body: Buffer.from(JSON.stringify(body) ?? '') };
 }
 

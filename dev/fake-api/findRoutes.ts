@@ -21,7 +21,7 @@ function changeMediaList(
     .map((item, order) => ({ durationSec: null, uploadState: 'local', ...item, order }));
 }
 
-export function toFindRecord(author: User, request: Schemas['CreateFindRequest']): Find {
+function toFindRecord(author: User, request: Schemas['CreateFindRequest']): Find {
   const now = new Date().toISOString();
   return {
     supplierName: null,
