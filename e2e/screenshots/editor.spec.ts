@@ -112,6 +112,7 @@ test('consent on a small screen', async ({ page, phone, chef, capture }) => {
   await openEditor(page);
   await takePhoto(phone, 'lemons');
   await getButton(page, 'Analyse photo').click();
+  await expect(getButton(page, 'Not now')).toBeInViewport({ ratio: 1 });
   await capture('consent-small');
 });
 

@@ -1,5 +1,5 @@
-import Camera from 'lucide-react-native/icons/camera';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 import { FactList } from './FactList';
@@ -9,12 +9,12 @@ const DISCLOSURES = [
   {
     icon: Camera,
     title: 'To analyse a photo',
-    text: 'That one photo, the name of the town and the month. Never your exact position.',
+    text: 'The photo, the town and the month.',
   },
   {
     icon: ArrowLeftRight,
     title: 'To suggest substitutes',
-    text: 'The ingredient, the dish and anything you want to avoid.',
+    text: 'The ingredient, the dish and what to avoid.',
   },
 ];
 
@@ -29,13 +29,13 @@ export function AiConsentSheet({ onAllow, ...sheetProps }: AiConsentSheetProps):
     <ConfirmSheet
       {...sheetProps}
       title="Use AI suggestions?"
-      message="Suggestions come from Claude, an AI model made by Anthropic. Each time you ask, Quayside sends Anthropic:"
+      message="Quayside asks Claude, an AI model made by Anthropic, and sends it:"
       actions={[{ label: 'Allow', onPress: onAllow }]}
       cancelLabel="Not now"
     >
       <FactList tone="accent" facts={DISCLOSURES} />
       <Typography variant="caption" color="textSecondary">
-        Your name and your fleet are not sent. You can withdraw this in Settings.
+        Never your name, fleet or exact position. You can withdraw this in Settings.
       </Typography>
     </ConfirmSheet>
   );
