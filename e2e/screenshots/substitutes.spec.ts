@@ -116,8 +116,13 @@ test("saving on another chef's find", async ({ page, phone, chef, secondChef, ca
   await expect(page.getByTestId('suggestion').first()).toBeVisible();
   await capture('from-find');
 
+  await page.getByRole('button', { name: 'Must avoid' }).click();
+  await page.getByRole('checkbox', { name: 'Nuts', exact: true }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Suggest substitutes' }).click();
+
   await page.getByRole('button', { name: "Save to the find's notes" }).click();
   await page.getByRole('button', { name: 'Back to the find' }).click();
   await page.getByRole('button', { name: 'Remove these substitutes' }).scrollIntoViewIfNeeded();
-  await capture('saved-on-find');
+  await capture('saved-on-find', { withSmallScreen: true });
 });

@@ -1,10 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFailureToast } from '../hooks/useFailureToast';
 import { useSubstituteHistory } from '../hooks/useSubstituteHistory';
 import type { SubstituteResult } from '../services/apiTypes';
-import { getFailureMessage } from '../services/failureMessages';
 import { substitutesApi } from '../store/api/substitutesApi';
 import { listConditions } from '../utils/exclusions';
 import { joinParts } from '../utils/text';
@@ -57,28 +56,19 @@ interface SavedSubstitutesProps {
 /** The substitutes that the chef saved as private notes on a find. */
 export function SavedSubstitutes({ findId }: SavedSubstitutesProps): ReactElement | null {
   const showToast = useToast();
+  const reportFailure = useFailureToast();
   const savedResults = useSubstituteHistory().results.filter(result => result.findId === findId);
   const [setSubstituteFind] = substitutesApi.useSetSubstituteFindMutation();
 
-  const setResultFind = (
-    resultId: string,
-    targetFindId: string | null,
-    onSuccess?: () => void,
-  ): void => {
-    setSubstituteFind({ resultId, findId: targetFindId })
-      .unwrap()
-      .then(onSuccess, (error: unknown) =>
-        showToast({ message: getFailureMessage(error), icon: CircleAlert }),
-      );
+  const removeResult = async (resultId: string): Promise<void> => {
+    await setSubstituteFind({ resultId, findId: null }).unwrap();
+    const restoreResult = (): void =>
+      reportFailure(setSubstituteFind({ resultId, findId }).unwrap());
+    showToast({
+      message: 'Substitutes removed',
+      action: { label: 'Undo', onPress: restoreResult },
+    });
   };
-
-  const removeResult = (resultId: string): void =>
-    setResultFind(resultId, null, () =>
-      showToast({
-        message: 'Substitutes removed',
-        action: { label: 'Undo', onPress: () => setResultFind(resultId, findId) },
-      }),
-    );
 
   if (savedResults.length === 0) {
     return null;
@@ -89,7 +79,11 @@ export function SavedSubstitutes({ findId }: SavedSubstitutesProps): ReactElemen
         Your substitutes
       </Typography>
       {savedResults.map(result => (
-        <SavedResult key={result.id} result={result} onRemove={() => removeResult(result.id)} />
+        <SavedResult
+          key={result.id}
+          result={result}
+          onRemove={() => reportFailure(removeResult(result.id))}
+        />
       ))}
     </View>
   );

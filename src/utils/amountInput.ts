@@ -1,4 +1,5 @@
 import { getDecimalCount, listCurrencySigns } from './currencies';
+import { collapseWhitespace } from './whitespace';
 
 /** `amount` is a decimal string, or null for an empty input. */
 export type ParsedAmount = { amount: string | null } | { error: string };
@@ -58,7 +59,7 @@ function describeDecimalLimit(currency: string | null, decimalCount: number): st
  * of `currency`. The ambiguous "1,250" and "1.250" are fractions only if it has three decimals.
  */
 export function parseAmount(input: string, currency: string | null): ParsedAmount {
-  const text = stripCurrencySign(input.trim().replace(/\s+/g, ' '), currency);
+  const text = stripCurrencySign(collapseWhitespace(input), currency);
   if (text === '') {
     return { amount: null };
   }

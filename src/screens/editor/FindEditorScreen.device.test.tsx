@@ -38,6 +38,16 @@ describe('GPS', () => {
     expect(await screen.findByText('From GPS · within 8 m')).toBeOnTheScreen();
   });
 
+  it("names an offline fix after the fleet's nearest find", async () => {
+    scenario.addFind();
+    await renderApp(scenario);
+    scenario.device.setConnected(false);
+
+    await pressButton('New find');
+
+    expect(await screen.findByText('Near Antibes, France')).toBeOnTheScreen();
+  });
+
   it('does not pin a resumed draft at the present position', async () => {
     const app = await renderApp(scenario);
     const draft = buildDraft({ ingredient: 'Saffron' });

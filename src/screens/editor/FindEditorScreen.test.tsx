@@ -6,7 +6,7 @@ import {
   renderEditor,
   typeText,
 } from '../../../test-utils/editorDriver';
-import { ANTIBES } from '../../../test-utils/factories';
+import { ANTIBES, buildMediaItem } from '../../../test-utils/factories';
 import { createScenario, type Scenario } from '../../../test-utils/scenario';
 import { selectDraftsById } from '../../store/slices/drafts';
 
@@ -72,6 +72,17 @@ describe('logging', () => {
         location: ANTIBES,
       },
     ]);
+  });
+
+  it("does not show the previous find's confirmation over the next one", async () => {
+    await renderEditor(scenario);
+    fillRequiredFields();
+    await pressButton('Log find');
+    await screen.findByText('Find logged');
+
+    await pressButton('New find');
+
+    expect(screen.queryByText('Find logged')).toBeNull();
   });
 
   it('shows how a typed amount is read', async () => {
@@ -156,6 +167,17 @@ describe('editing', () => {
     await scenario.waitUntilIdle();
     const bodies = scenario.network.getRequests('PATCH /finds/*').map(({ body }) => body);
     expect(bodies).toEqual([{ notesSourcing: 'Ask for Odile' }]);
+  });
+
+  it('does not offer the photos of a find that was deleted meanwhile', async () => {
+    const find = scenario.addFind({ media: [buildMediaItem()] });
+    await renderEditor(scenario, find.id);
+
+    deleteFindRecord(scenario.database, find);
+    scenario.device.setAppState('active');
+
+    await screen.findByText('This find has been deleted');
+    expect(screen.queryByRole('button', { name: 'Analyse photo' })).toBeNull();
   });
 
   it('keeps the text as a new find when the find was deleted meanwhile', async () => {

@@ -48,8 +48,7 @@ export function FindForm(): ReactElement {
         }
       >
         <View ref={fieldScroll.formRef} collapsable={false} className="gap-4">
-          {isDeleted && <DeletedFindBanner />}
-          <MediaSection picker={picker} />
+          {isDeleted ? <DeletedFindBanner /> : <MediaSection picker={picker} />}
           {fieldNames.map(name => (
             <View key={name} ref={fieldScroll.createFieldRef(name)} collapsable={false}>
               {fields[name]}

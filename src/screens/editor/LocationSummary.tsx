@@ -11,21 +11,23 @@ import { selectIsOffline } from '../../store/slices/connection';
 import { selectFleet } from '../../store/slices/fleet';
 import { joinParts } from '../../utils/text';
 import { useDraftId, useDraftSelector } from './editorContext';
-import { getLocationName, isGalleryItemAtGpsFix, MISSING_LOCATION_TEXT } from './locationText';
+import { isGalleryItemAtGpsFix, MISSING_LOCATION_TEXT } from './locationText';
 import type { GpsStatus } from './useGps';
+import { useLocationName } from './useLocationName';
 
 /** States beside the main button where the find will be pinned and who will see it. */
 export function LocationSummary({ gpsStatus }: { gpsStatus: GpsStatus }): ReactElement {
   const navigation = useNavigation();
   const draftId = useDraftId();
   const location = useDraftSelector(draft => draft.location);
+  const locationName = useLocationName();
   const needsCheck = useDraftSelector(draft => isGalleryItemAtGpsFix(draft, gpsStatus));
   const isOffline = useAppSelector(selectIsOffline);
   const fleetName = useAppSelector(state => selectFleet(state)?.name ?? 'your fleet');
 
   const audience = isOffline ? 'sends when back online' : `shared with ${fleetName}`;
   const summary = location
-    ? joinParts(getLocationName(location), needsCheck ? 'where you are now' : audience)
+    ? joinParts(locationName, needsCheck ? 'where you are now' : audience)
     : MISSING_LOCATION_TEXT[gpsStatus].title;
   const isMissing = !location && gpsStatus !== 'locating';
   const actionLabel = isMissing ? 'Choose' : 'Change';

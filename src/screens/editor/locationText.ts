@@ -1,4 +1,4 @@
-import { type Draft, type DraftLocation, isGpsFix } from '../../store/drafts/draft';
+import { type Draft, isGpsFix, isSamePosition } from '../../store/drafts/draft';
 import { formatDistance } from '../../utils/geo';
 import type { GpsStatus } from './useGps';
 
@@ -16,11 +16,11 @@ export const MISSING_LOCATION_TEXT: Record<GpsStatus, { title: string; detail: s
   unavailable: { title: 'No GPS fix', detail: CHOOSE_HINT },
 };
 
-export function getLocationName(location: DraftLocation): string {
-  return location.placeLabel ?? (isGpsFix(location) ? 'Your GPS position' : 'Pinned position');
-}
-
-export function describeLocationSource({ accuracyMeters }: DraftLocation): string {
+export function describeLocationSource({ location, original }: Draft): string {
+  if (isSamePosition(location, original)) {
+    return 'Where it was logged';
+  }
+  const accuracyMeters = location?.accuracyMeters ?? null;
   if (accuracyMeters === null) {
     return 'Pinned on the map';
   }

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { useDismissToast } from '../../components/Toast';
 import type { FormFieldName } from '../../store/drafts/validation';
 import { useAppSelector } from '../../store/hooks';
 import { selectFind } from '../../store/selectors/finds';
@@ -64,6 +66,10 @@ export function useFindEditor(): FindEditor {
     onSaved: leaveGuard.allowLeaving,
   });
   usePlaceLookup();
+
+  // The previous find's "Find logged" would read as this one's.
+  const dismissToast = useDismissToast();
+  useEffect(() => dismissToast(), [dismissToast]);
 
   return { isEdit, isDeleted, fieldNames, gps, picker, leaveGuard, fieldScroll, submission };
 }

@@ -1,12 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { useToast } from '../../components/Toast';
 import { Typography } from '../../components/Typography';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import type { Find, SubstituteResult } from '../../services/apiTypes';
-import { getFailureMessage, STORAGE_FAILURE_MESSAGE } from '../../services/failureMessages';
+import { STORAGE_FAILURE_MESSAGE } from '../../services/failureMessages';
 import { substitutesApi } from '../../store/api/substitutesApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/connection';
@@ -24,7 +23,7 @@ interface SaveToFindButtonProps {
 /** Appends to the chef's own find, and otherwise saves a private note on it. */
 export function SaveToFindButton({ find, result, onDone }: SaveToFindButtonProps): ReactElement {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const reportFailure = useFailureToast();
   const isAuthor = useAppSelector(selectUserId) === find.authorId;
   const isOffline = useAppSelector(selectIsOffline);
   const isSavedPrivately = useAppSelector(state => selectSavedFindId(state, result.id)) === find.id;
@@ -37,15 +36,10 @@ export function SaveToFindButton({ find, result, onDone }: SaveToFindButtonProps
   const needsConnection = !isSaved && notesAvailability === null && isOffline;
 
   const saveResult = (): void => {
-    const showError = (message: string): void => showToast({ message, icon: CircleAlert });
     if (notesAvailability === null) {
-      setSubstituteFind({ resultId: result.id, findId: find.id })
-        .unwrap()
-        .catch((error: unknown) => showError(getFailureMessage(error)));
+      reportFailure(setSubstituteFind({ resultId: result.id, findId: find.id }).unwrap());
     } else {
-      dispatch(updateFind(find.id, { notesAvailability })).catch(() =>
-        showError(STORAGE_FAILURE_MESSAGE),
-      );
+      reportFailure(dispatch(updateFind(find.id, { notesAvailability })), STORAGE_FAILURE_MESSAGE);
     }
   };
 

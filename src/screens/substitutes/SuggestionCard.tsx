@@ -12,7 +12,7 @@ import type { RootStackParamList } from '../../navigation/routes';
 import type { Find, Schemas } from '../../services/apiTypes';
 import { useAppSelector } from '../../store/hooks';
 import { selectFinds } from '../../store/selectors/finds';
-import { type Coordinates, getDistanceMeters } from '../../utils/geo';
+import { type Coordinates, listNearest } from '../../utils/geo';
 import { joinParts } from '../../utils/text';
 import { listFindsOfSuggestion } from './loggedIngredients';
 
@@ -24,9 +24,10 @@ interface SuggestionCardProps {
 
 /** Returns the nearest of `finds`, or the newest when the chef's position is unknown. */
 function chooseFind(finds: Find[], chefPosition: Coordinates | null): Find | undefined {
-  const getCost = (find: Find): number =>
-    chefPosition ? getDistanceMeters(chefPosition, find) : -Date.parse(find.createdAt);
-  return finds.sort((left, right) => getCost(left) - getCost(right))[0];
+  const sortedFinds = chefPosition
+    ? listNearest(finds, chefPosition, 1)
+    : finds.sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+  return sortedFinds[0];
 }
 
 export function SuggestionCard({

@@ -1,6 +1,7 @@
 import type { Schemas, SubstituteResult } from '../../services/apiTypes';
 import { limits } from '../../services/limits.generated';
 import { getLengthError } from '../../utils/text';
+import { collapseWhitespace } from '../../utils/whitespace';
 
 export const FORM_LIMITS = limits.SubstitutesRequest;
 /** The API's limit on one item, which the generated limits omit. */
@@ -20,9 +21,11 @@ export function toSubstituteForm(result: SubstituteResult): SubstituteForm {
 }
 
 export function toSubstitutesRequest(form: SubstituteForm): Schemas['SubstitutesRequest'] {
-  // The server collapses white space in a name, and `isResultCurrent` compares against its echo.
-  const ingredient = form.ingredient.trim().replace(/\s+/g, ' ');
-  return { ...form, ingredient, context: form.context.trim() || null };
+  return {
+    ...form,
+    ingredient: collapseWhitespace(form.ingredient),
+    context: form.context.trim() || null,
+  };
 }
 
 export function getExclusionsError(exclusions: string[]): string | undefined {

@@ -38,6 +38,8 @@ export interface Suggestion {
 }
 
 export interface DraftAnalysis {
+  /** The analysed photo. */
+  mediaId: string;
   model: string;
   /** The suggested ingredient name, followed by its alternatives. */
   ingredientNames: string[];

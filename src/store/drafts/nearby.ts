@@ -1,11 +1,13 @@
 import type { Find } from '../../services/apiTypes';
-import { type Coordinates, getDistanceMeters } from '../../utils/geo';
+import { type Coordinates, getDistanceMeters, listNearest } from '../../utils/geo';
 import { containsAllWords, normalizeText, parseSearchWords } from '../../utils/search';
 
 /** A market and the streets around it. */
 const NEARBY_SUPPLIER_RADIUS_METERS = 1000;
 /** Beyond a day's passage, a find says nothing about the local currency. */
 const CURRENCY_RADIUS_METERS = 300_000;
+/** A town and its harbour. */
+const PLACE_RADIUS_METERS = 3000;
 const MAX_SUPPLIER_COUNT = 6;
 
 export interface Supplier {
@@ -42,16 +44,25 @@ export function matchSuppliers(suppliers: Supplier[], query: string): Supplier[]
   return suppliers.filter(isMatch).slice(0, MAX_SUPPLIER_COUNT);
 }
 
+function getNearestFind(
+  finds: Find[],
+  position: Coordinates,
+  radiusMeters: number,
+): Find | undefined {
+  const [nearestFind] = listNearest(finds, position, 1);
+  return nearestFind && getDistanceMeters(position, nearestFind) <= radiusMeters
+    ? nearestFind
+    : undefined;
+}
+
 /** Returns the currency of the priced find nearest to `position`. */
 export function getNearestCurrency(finds: Find[], position: Coordinates): string | null {
-  let currency: string | null = null;
-  let minDistanceMeters = CURRENCY_RADIUS_METERS;
-  for (const find of finds.filter(({ priceAmount }) => priceAmount !== null)) {
-    const distanceMeters = getDistanceMeters(position, find);
-    if (distanceMeters < minDistanceMeters) {
-      minDistanceMeters = distanceMeters;
-      currency = find.priceCurrency;
-    }
-  }
-  return currency;
+  const pricedFinds = finds.filter(({ priceAmount }) => priceAmount !== null);
+  return getNearestFind(pricedFinds, position, CURRENCY_RADIUS_METERS)?.priceCurrency ?? null;
+}
+
+/** Returns the place label of the labelled find nearest to `position`. */
+export function getNearestPlaceLabel(finds: Find[], position: Coordinates): string | null {
+  const labelledFinds = finds.filter(({ placeLabel }) => placeLabel !== null);
+  return getNearestFind(labelledFinds, position, PLACE_RADIUS_METERS)?.placeLabel ?? null;
 }

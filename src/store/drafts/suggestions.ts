@@ -79,7 +79,7 @@ export function hasAppliedSuggestion(draft: Draft): boolean {
  * Fills the fields that are empty or that an earlier analysis filled. Where the chef has typed or
  * picked something else, the suggestion is only offered.
  */
-export function applyAnalysis(draft: Draft, result: PhotoAnalysis): Draft {
+export function applyAnalysis(draft: Draft, mediaId: string, result: PhotoAnalysis): Draft {
   const earlier = getSuggestions(draft);
   const chefFields = restoreFields(
     draft.fields,
@@ -95,6 +95,7 @@ export function applyAnalysis(draft: Draft, result: PhotoAnalysis): Draft {
       .filter(isApplied)
       .reduce((fields, { values }) => ({ ...fields, ...values }), chefFields),
     analysis: {
+      mediaId,
       model: result.model,
       ingredientNames: [...new Set([result.ingredient, ...result.alternatives])],
       suggestions: [...suggestions, ...stillAccepted],

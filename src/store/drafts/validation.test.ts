@@ -35,6 +35,15 @@ describe('toFindContent', () => {
     expect(content).toMatchObject({ ingredient: 'Saffron', supplierName: null });
   });
 
+  it('collapses repeated spaces in names', () => {
+    const draft = buildValidDraft({ ingredient: 'Sea  bass', supplierName: 'Chez  Odile' });
+
+    expect(toFindContent(draft)).toMatchObject({
+      ingredient: 'Sea bass',
+      supplierName: 'Chez Odile',
+    });
+  });
+
   it.each([
     [{ priceAmount: '1 500' }, { priceAmount: '1500', priceCurrency: 'XPF' }],
     [

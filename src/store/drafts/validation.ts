@@ -1,6 +1,7 @@
 import { limits } from '../../services/limits.generated';
 import { parseAmount } from '../../utils/amountInput';
 import { getLengthError } from '../../utils/text';
+import { collapseWhitespace } from '../../utils/whitespace';
 import type { FindContent } from '../sync/operations';
 import { type Draft, getDraftCurrency } from './draft';
 import { hasAppliedSuggestion } from './suggestions';
@@ -61,9 +62,9 @@ export function toFindContent(draft: Draft): FindContent {
     throw new Error(`Draft ${draft.id} has an invalid category, location or price.`);
   }
   return {
-    ingredient: fields.ingredient.trim(),
+    ingredient: collapseWhitespace(fields.ingredient),
     category: fields.category,
-    supplierName: fields.supplierName.trim() || null,
+    supplierName: collapseWhitespace(fields.supplierName) || null,
     notesQuality: fields.notesQuality.trim() || null,
     notesPrice: fields.notesPrice.trim() || null,
     notesAvailability: fields.notesAvailability.trim() || null,

@@ -83,7 +83,7 @@ export function analyseDraftPhoto(
     signal.addEventListener('abort', () => request.abort());
     const result = await request.unwrap();
     if (!signal.aborted) {
-      dispatch(updateDraft(draftId, draft => applyAnalysis(draft, result)));
+      dispatch(updateDraft(draftId, draft => applyAnalysis(draft, mediaId, result)));
     }
   };
 }

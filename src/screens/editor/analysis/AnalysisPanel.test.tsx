@@ -46,6 +46,25 @@ it('marks the filled fields and names the model', async () => {
   expect(screen.getAllByText('Suggested')).toHaveLength(3);
 });
 
+it('points out a price that it filled', async () => {
+  const analysis = buildPhotoAnalysis({ priceAmount: '6.5', priceCurrency: 'EUR' });
+  scenario.network.respond(ANALYSIS_ROUTE, 200, analysis);
+
+  await analyseWithConsent();
+
+  expect(await screen.findByText('Check it, including the price below.')).toBeOnTheScreen();
+});
+
+it('offers to analyse the photo that replaces the analysed one', async () => {
+  await analyseWithConsent();
+  await screen.findByText('Filled in from your photo');
+
+  await pressButton('Remove photo 1');
+  await pressButton('Take photo');
+
+  expect(await screen.findByRole('button', { name: 'Analyse photo' })).toBeEnabled();
+});
+
 it('swaps the ingredient for an alternative name', async () => {
   scenario.network.respond(ANALYSIS_ROUTE, 200, buildPhotoAnalysis({ alternatives: ['Citron'] }));
   await analyseWithConsent();

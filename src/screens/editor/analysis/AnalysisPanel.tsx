@@ -26,6 +26,7 @@ interface AnalysisPanelProps {
 export function AnalysisPanel({ media, analysis }: AnalysisPanelProps): ReactElement | null {
   const isOffline = useAppSelector(selectIsOffline);
   const model = useDraftSelector(draft => draft.analysis?.model);
+  const analysedMediaId = useDraftSelector(draft => draft.analysis?.mediaId);
   const cover = getCoverPhoto(media);
   const { attempt } = analysis;
 
@@ -42,7 +43,8 @@ export function AnalysisPanel({ media, analysis }: AnalysisPanelProps): ReactEle
 
   const hasSeveralPhotos = media.filter(item => item.kind === 'photo').length > 1;
   const hint = isOffline ? OFFLINE_HINT : hasSeveralPhotos && SEVERAL_PHOTOS_HINT;
-  const hasButton = model === undefined && (!attempt || isOffline);
+  const hasAnalysedPhoto = media.some(({ id }) => id === analysedMediaId);
+  const hasButton = !hasAnalysedPhoto && (!attempt || isOffline);
   return (
     <>
       {attempt?.failure && (

@@ -4,7 +4,12 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Typography } from '../../../components/Typography';
-import { hasAppliedSuggestion, undoAnalysis } from '../../../store/drafts/suggestions';
+import type { Draft } from '../../../store/drafts/draft';
+import {
+  getSuggestion,
+  hasAppliedSuggestion,
+  undoAnalysis,
+} from '../../../store/drafts/suggestions';
 import { useDraftId, useDraftSelector, useUpdateDraft } from '../editorContext';
 
 const APPLIED_TEXT = {
@@ -12,18 +17,26 @@ const APPLIED_TEXT = {
   message: 'Check it and change anything.',
   actionLabel: 'Undo',
 };
+/** The price is below the fold, and a misread one would be logged unseen. */
+const APPLIED_PRICE_TEXT = { ...APPLIED_TEXT, message: 'Check it, including the price below.' };
 const NOT_APPLIED_TEXT = {
   title: 'Photo analysed',
   message: 'Your own entries are kept.',
   actionLabel: 'Dismiss',
 };
 
+function getResultText(draft: Draft): typeof APPLIED_TEXT {
+  if (getSuggestion(draft, 'price')?.status === 'filled') {
+    return APPLIED_PRICE_TEXT;
+  }
+  return hasAppliedSuggestion(draft) ? APPLIED_TEXT : NOT_APPLIED_TEXT;
+}
+
 export function AnalysisResultBanner({ model }: { model: string }): ReactElement {
   const navigation = useNavigation();
   const draftId = useDraftId();
   const update = useUpdateDraft();
-  const isApplied = useDraftSelector(hasAppliedSuggestion);
-  const { actionLabel, ...text } = isApplied ? APPLIED_TEXT : NOT_APPLIED_TEXT;
+  const { actionLabel, ...text } = useDraftSelector(getResultText);
 
   return (
     <View className="gap-1.5">

@@ -13,11 +13,11 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { useDraftId, useDraftSelector, useFieldError } from '../editorContext';
 import {
   describeLocationSource,
-  getLocationName,
   isGalleryItemAtGpsFix,
   MISSING_LOCATION_TEXT,
 } from '../locationText';
 import type { Gps } from '../useGps';
+import { useLocationName } from '../useLocationName';
 
 const GALLERY_HINT = 'This is where you are now. Change it if the photo was taken somewhere else.';
 const LOCATING_ERROR = 'Still waiting for GPS. Give it a moment, or choose the location yourself.';
@@ -27,6 +27,8 @@ export function LocationField({ gps }: { gps: Gps }): ReactElement {
   const { colors } = useTheme();
   const draftId = useDraftId();
   const location = useDraftSelector(draft => draft.location);
+  const locationName = useLocationName();
+  const locationSource = useDraftSelector(describeLocationSource);
   const needsCheck = useDraftSelector(draft => isGalleryItemAtGpsFix(draft, gps.status));
   const error = useFieldError('location');
 
@@ -34,7 +36,7 @@ export function LocationField({ gps }: { gps: Gps }): ReactElement {
   const hasGpsFailed = !location && (gps.status === 'timeout' || gps.status === 'unavailable');
   const actionLabel = location ? 'Change' : 'Choose';
   const { title, detail } = location
-    ? { title: getLocationName(location), detail: describeLocationSource(location) }
+    ? { title: locationName, detail: locationSource }
     : MISSING_LOCATION_TEXT[gps.status];
 
   return (
