@@ -150,6 +150,10 @@ test('delete account', async ({ page, phone, chef, capture }) => {
 
   await pressButton(page, 'Delete my account');
   await capture('delete-account-confirm');
+
+  await pressButton(page, 'Delete for good');
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await capture('sign-in-deleted');
 });
 
 test('recovery', async ({ page, phone, chef, capture, consoleProblems }) => {

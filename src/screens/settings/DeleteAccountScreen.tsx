@@ -8,7 +8,6 @@ import { ExportLogbookButton } from '../../components/ExportLogbookButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useToast } from '../../components/Toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/connection';
 import { selectFleet } from '../../store/slices/fleet';
@@ -19,7 +18,6 @@ import { DeletionSummary } from './DeletionSummary';
 export function DeleteAccountScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const showToast = useToast();
   const isOffline = useAppSelector(selectIsOffline);
   const userId = useAppSelector(selectUserId);
   const fleet = useAppSelector(selectFleet);
@@ -29,11 +27,6 @@ export function DeleteAccountScreen(): ReactElement {
 
   // What the deletion does to the fleet depends on who is in it now.
   useEffect(() => void dispatch(refreshAccount()), [dispatch]);
-
-  const confirmDeletion = async (): Promise<void> => {
-    await dispatch(deleteAccount());
-    showToast({ message: 'Your account has been deleted' });
-  };
 
   const footer = mustTransfer ? (
     <Button label="Open fleet settings" onPress={() => navigation.navigate('FleetSettings')} />
@@ -66,7 +59,7 @@ export function DeleteAccountScreen(): ReactElement {
         message="Your account and everything you have logged will be gone for good. This can't be undone."
         confirmLabel="Delete for good"
         confirmVariant="danger"
-        onConfirm={confirmDeletion}
+        onConfirm={() => dispatch(deleteAccount())}
       />
     </Screen>
   );

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMark } from '../../components/AppMark';
-import { Banner } from '../../components/Banner';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
-import { useAppSelector } from '../../store/hooks';
-import { selectHasSessionExpired } from '../../store/slices/session';
 import { Collage } from './Collage';
 import { EmailForm } from './EmailForm';
+import { SessionEndBanner } from './SessionEndBanner';
 import { SocialSignIn } from './SocialSignIn';
 
 /** Keeps the email field's error and its button above the keyboard. */
@@ -21,7 +18,6 @@ const KEYBOARD_CLEARANCE = 116;
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const hasSessionExpired = useAppSelector(selectHasSessionExpired);
 
   return (
     <KeyboardAwareScrollView
@@ -45,14 +41,7 @@ export function SignInScreen(): ReactElement {
             The best of every market, logged by the chefs in your fleet.
           </Typography>
         </View>
-        {hasSessionExpired && (
-          <Banner
-            icon={LockKeyhole}
-            tone="primary"
-            title="You have been signed out"
-            message="Unsent work is kept on this phone. Sign in to the same account to send it."
-          />
-        )}
+        <SessionEndBanner />
         <OfflineBanner message="Signing in needs a connection." />
         <EmailForm />
         <SocialSignIn />

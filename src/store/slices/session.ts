@@ -8,21 +8,23 @@ export interface Account {
   isDeletionUnconfirmed?: boolean;
 }
 
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
+
 interface SessionState {
   /** False until the stored session has been read at start. */
   isRestored: boolean;
   account: Account | null;
   /** Outlives the account, so that Sign-in keeps the last theme. */
   theme: ThemePreference;
-  /** True after the server has refused the token, until the next sign-in. */
-  hasExpired: boolean;
+  /** Why there is no account. `expired` means that the server refused the token. */
+  endReason: SessionEndReason | null;
 }
 
 const initialState: SessionState = {
   isRestored: false,
   account: null,
   theme: 'system',
-  hasExpired: false,
+  endReason: null,
 };
 
 export const sessionSlice = createSlice({
@@ -32,13 +34,13 @@ export const sessionSlice = createSlice({
     sessionStarted: (state, { payload }: PayloadAction<Account>) => {
       state.isRestored = true;
       state.account = payload;
-      state.hasExpired = false;
+      state.endReason = null;
     },
     /** The root reducer also resets every slice that holds the account's data. */
-    sessionEnded: (state, { payload }: PayloadAction<{ hasExpired: boolean }>) => {
+    sessionEnded: (state, { payload }: PayloadAction<SessionEndReason>) => {
       state.isRestored = true;
       state.account = null;
-      state.hasExpired = payload.hasExpired;
+      state.endReason = payload;
     },
     userReceived: (state, { payload }: PayloadAction<User>) => {
       if (state.account?.user.id === payload.id) {
@@ -61,7 +63,7 @@ export const sessionSlice = createSlice({
     selectUserId: state => state.account?.user.id ?? null,
     selectIsDeletionUnconfirmed: state => state.account?.isDeletionUnconfirmed ?? false,
     selectThemePreference: state => state.theme,
-    selectHasSessionExpired: state => state.hasExpired,
+    selectSessionEndReason: state => state.endReason,
   },
 });
 
@@ -79,5 +81,5 @@ export const {
   selectUserId,
   selectIsDeletionUnconfirmed,
   selectThemePreference,
-  selectHasSessionExpired,
+  selectSessionEndReason,
 } = sessionSlice.selectors;

@@ -4,7 +4,7 @@ import { restartStore, startSyncScenario } from '../../../test-utils/startStore'
 import { logFind, signInAs } from '../../../test-utils/storeActions';
 import { selectFinds } from '../selectors/finds';
 import { selectUnsentCount } from '../selectors/syncStates';
-import { selectHasSessionExpired, selectThemePreference, selectUser } from '../slices/session';
+import { selectSessionEndReason, selectThemePreference, selectUser } from '../slices/session';
 import { deleteAccount, refreshAccount, signOut } from './session';
 import { chooseTheme } from './writes';
 
@@ -34,7 +34,7 @@ describe('a 401 with queued work', () => {
     const { store } = await expireSession();
 
     expect(selectUser(store.getState())).toBeNull();
-    expect(selectHasSessionExpired(store.getState())).toBe(true);
+    expect(selectSessionEndReason(store.getState())).toBe('expired');
   });
 
   it('shows and sends none of it for a different user', async () => {
@@ -154,7 +154,7 @@ describe('deleting the account', () => {
     await scenario.store.dispatch(deleteAccount());
 
     expect(listUserData(scenario)).toEqual([]);
-    expect(selectHasSessionExpired(scenario.store.getState())).toBe(false);
+    expect(selectSessionEndReason(scenario.store.getState())).toBe('deleted');
   });
 
   it('counts a 401 as done when it repeats a request whose response was lost', async () => {
@@ -189,7 +189,7 @@ describe('deleting the account', () => {
     await store.dispatch(deleteAccount());
 
     expect(listUserData(scenario)).toEqual([]);
-    expect(selectHasSessionExpired(store.getState())).toBe(false);
+    expect(selectSessionEndReason(store.getState())).toBe('deleted');
   });
 
   it('erases nothing when the session had merely expired', async () => {
@@ -201,7 +201,7 @@ describe('deleting the account', () => {
     await advanceClock(scenario, 21_000);
 
     expect(listUserData(scenario)).toEqual(expectedData);
-    expect(selectHasSessionExpired(scenario.store.getState())).toBe(true);
+    expect(selectSessionEndReason(scenario.store.getState())).toBe('expired');
   });
 
   it('erases nothing at a later 401 when the request never arrived', async () => {

@@ -20,6 +20,7 @@ import {
   deletionUnconfirmedChanged,
   selectIsDeletionUnconfirmed,
   sessionEnded,
+  type SessionEndReason,
   sessionStarted,
   themeChanged,
 } from '../slices/session';
@@ -29,7 +30,7 @@ import type { AppThunk } from '../types';
 import { applyUser } from './membership';
 
 /** Stops the session's work and resets the store. The account's stored data stays. */
-function endSession({ hasExpired }: { hasExpired: boolean }): AppThunk<Promise<void>> {
+function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const { session } = services;
     if (!session) {
@@ -39,14 +40,14 @@ function endSession({ hasExpired }: { hasExpired: boolean }): AppThunk<Promise<v
     const lastWrite = session.flushStorage();
     session.stop();
     services.session = null;
-    dispatch(sessionEnded({ hasExpired }));
+    dispatch(sessionEnded(reason));
     dispatch(baseApi.util.resetApiState());
     await Promise.all([
       // Full storage has been reported already, and must not leave the token on the phone.
       Promise.allSettled([lastWrite]).then(() => storage.removeMany([ACCOUNT_KEY])),
       imageCache.clear(),
       // An expired session is usually resumed, and a satellite link makes thumbnails costly.
-      !hasExpired && files.remove(getThumbnailDirectory(session.userId)),
+      reason !== 'expired' && files.remove(getThumbnailDirectory(session.userId)),
     ]);
   };
 }
@@ -55,10 +56,10 @@ function endSession({ hasExpired }: { hasExpired: boolean }): AppThunk<Promise<v
 function eraseAccount(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { adapters: { storage, files }, session }) => {
     if (session?.userId === userId) {
-      await dispatch(endSession({ hasExpired: false }));
+      await dispatch(endSession('deleted'));
     } else if (!session) {
       // A concurrent request got its 401 first, and reported the session as expired.
-      dispatch(sessionEnded({ hasExpired: false }));
+      dispatch(sessionEnded('deleted'));
     }
     await removeKeys(storage, await listKeys(storage, getUserKeyPrefix(userId)));
     await files.remove(getUserDirectory(userId));
@@ -69,9 +70,7 @@ function eraseAccount(userId: string): AppThunk<Promise<void>> {
 function handleRefusedToken(userId: string): AppThunk<Promise<void>> {
   return (dispatch, getState) =>
     dispatch(
-      selectIsDeletionUnconfirmed(getState())
-        ? eraseAccount(userId)
-        : endSession({ hasExpired: true }),
+      selectIsDeletionUnconfirmed(getState()) ? eraseAccount(userId) : endSession('expired'),
     );
 }
 
@@ -104,7 +103,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (account) {
       await dispatch(openAccount(account));
     } else {
-      dispatch(sessionEnded({ hasExpired: false }));
+      dispatch(sessionEnded('signedOut'));
     }
   };
 }
@@ -125,7 +124,7 @@ export function signOut(): AppThunk<Promise<void>> {
       // The phone discards the token either way, and the server expires an unused one.
       void Promise.allSettled([http.delete('/auth/session')]);
     }
-    await dispatch(endSession({ hasExpired: false }));
+    await dispatch(endSession('signedOut'));
   };
 }
 
