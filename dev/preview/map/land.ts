@@ -9,6 +9,7 @@ import coastlinesUrl from './coastlines.json?url';
 const MEDIUM_WORLD_MIN_ZOOM = 3.5;
 const FINE_WORLD_MIN_ZOOM = 6;
 const COASTLINE_MIN_ZOOM = 8;
+const SOUTH_POLE_LAT = -90;
 
 /** A closed outline in the pixel coordinates of zoom level 0. */
 export interface Ring {
@@ -24,11 +25,17 @@ export interface LandLayer {
 
 /** Removes the 360° jumps of an outline that crosses 180°. */
 function projectRing(positions: GeoJSON.Position[]): Ring {
-  let previousLng = positions[0]?.[0] ?? 0;
-  const points = positions.map(([lng = 0, lat = 0]) => {
+  const firstLng = positions[0]?.[0] ?? 0;
+  let previousLng = firstLng;
+  const outline = positions.map(([lng = 0, lat = 0]) => {
     previousLng = getNearestLongitude(lng, previousLng);
-    return CRS.EPSG3857.latLngToPoint({ lat, lng: previousLng }, 0);
+    return { lat, lng: previousLng };
   });
+  // Antarctica's outline ends 360° from its start, and encloses the pole.
+  if (Math.abs(previousLng - firstLng) > 180) {
+    outline.push({ lat: SOUTH_POLE_LAT, lng: previousLng }, { lat: SOUTH_POLE_LAT, lng: firstLng });
+  }
+  const points = outline.map(position => CRS.EPSG3857.latLngToPoint(position, 0));
   return { points, bounds: new Bounds(points) };
 }
 

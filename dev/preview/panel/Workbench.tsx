@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { createRoot } from 'react-dom/client';
+import appMarkUrl from '../../../assets/images/app-mark.png?url';
 import { getRootElement } from '../rootElement';
 import '../system/system.css';
 import { AiField } from './AiField';
@@ -16,16 +17,19 @@ function Workbench(): ReactElement {
   const [launchCount, setLaunchCount] = useState(0);
 
   return (
-    <main className="system-surface workbench">
+    <main className="workbench">
       <div className={`phone-frame ${screenName}`}>
         <iframe key={launchCount} title="Quayside" src="/" {...SCREEN_SIZES[screenName]} />
       </div>
       <aside>
-        <h1>Quayside preview</h1>
-        <p>
-          Tap <strong>Continue with Apple</strong> and choose a test chef, or ask for a code with
-          any email address.
-        </p>
+        <header>
+          <img src={appMarkUrl} alt="" />
+          <h1>Quayside preview</h1>
+          <p>
+            Tap <strong>Continue with Apple</strong> and choose <strong>Alex Test</strong> to see a
+            fleet's map, or ask for a code with any email address.
+          </p>
+        </header>
         <section>
           <h2>Phone</h2>
           <DeviceFields />

@@ -1,31 +1,30 @@
+/* The colours are the app's primary, its mark's yellow, and its light background and text. */
 .workbench {
+  --teal: #0f4c5c;
+  --ivory: #faf7f0;
+  --secondary: #55636d;
+  --fill: #fff;
   display: flex;
   flex: 1;
   align-items: center;
   justify-content: center;
-  gap: clamp(8px, 4vw, 64px);
-  color-scheme: light dark;
-  font-size: 14px;
+  gap: clamp(8px, 6vw, 96px);
+  background: radial-gradient(circle at 35% 40%, #1a6a7e, var(--teal) 45%, #092f3a);
+  color: #15232d;
+  font: 14px/1.45 PlusJakartaSans-Medium;
 
   aside {
-    width: 380px;
+    width: 400px;
     max-height: 100%;
     overflow-y: auto;
     padding: 24px 0;
     box-sizing: border-box;
+    scrollbar-width: thin;
   }
 
-  h1 {
-    margin: 0;
-    font: 28px/36px Fraunces-Bold;
-  }
-
-  h2 {
-    margin: 0 0 4px;
-    color: var(--secondary);
-    font-size: 12px;
-    letter-spacing: 0.06em;
-    text-transform: uppercase;
+  strong {
+    font-family: PlusJakartaSans-Bold;
+    font-weight: normal;
   }
 
   p {
@@ -33,19 +32,58 @@
     color: var(--secondary);
   }
 
+  header {
+    display: grid;
+    grid-template-columns: auto 1fr;
+    align-items: center;
+    gap: 8px 14px;
+    margin-bottom: 22px;
+    color: var(--ivory);
+
+    img {
+      width: 52px;
+      border-radius: 14px;
+      outline: 1px solid rgb(255 255 255 / 25%);
+      outline-offset: -1px;
+    }
+
+    p {
+      grid-column: span 2;
+      color: inherit;
+      font-size: 15px;
+    }
+
+    strong {
+      color: #ffd45e;
+    }
+  }
+
+  h1 {
+    margin: 0;
+    font: 34px/40px Fraunces-Bold;
+  }
+
+  h2 {
+    margin: 0 0 4px;
+    font: 18px/24px Fraunces-SemiBold;
+  }
+
   section {
-    margin-top: 14px;
-    padding: 14px 16px;
-    border-radius: 14px;
-    background: var(--fill);
+    margin-top: 12px;
+    padding: 16px 18px;
+    border-radius: 20px;
+    background: var(--ivory);
   }
 
   button {
-    padding: 10px 0 2px;
+    width: 100%;
+    margin-top: 8px;
+    padding: 10px;
     border: 0;
-    background: none;
-    color: var(--link);
-    font: inherit;
+    border-radius: 99px;
+    background: #dfeced;
+    color: var(--teal);
+    font: 14px PlusJakartaSans-Bold;
     cursor: pointer;
   }
 

@@ -49,6 +49,7 @@
     border-radius: 12px;
     background: var(--fill);
     font-size: 13px;
+    overflow-wrap: anywhere;
     white-space: pre-wrap;
   }
 }
