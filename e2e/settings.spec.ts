@@ -1,13 +1,16 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import tokens from '../src/theme/tokens.json';
 import { openSettings, pressButton, pressInSheet } from './accountSteps';
 import { expect, test } from './support/fixtures';
+import { openLogbook } from './support/logbook';
 
-/** Returns the opaque colour that is painted at the screen's top left corner, in hex. */
+const { light, dark } = tokens.colors;
+
+/** Returns the opaque colour that is painted halfway down the screen's left edge, in hex. */
 function getBackgroundColor(page: Page) {
   return page.evaluate(() => {
     const channels = document
-      .elementsFromPoint(1, 1)
+      .elementsFromPoint(1, innerHeight / 2)
       .map(element => getComputedStyle(element).backgroundColor)
       .find(color => color.startsWith('rgb('))
       ?.match(/\d+/g);
@@ -16,12 +19,35 @@ function getBackgroundColor(page: Page) {
   });
 }
 
+function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** An offline map is `surfaceMuted`, and every other screen is `background`. */
+async function expectDarkScreen(page: Page, landmark: Locator) {
+  await expect(landmark).toBeVisible();
+  expect([dark.background, dark.surfaceMuted], String(landmark)).toContain(
+    await getBackgroundColor(page),
+  );
+}
+
+/** Pushes a screen for each button name and expected heading, then pops them all. */
+async function visitDarkScreens(page: Page, steps: [RegExp, string][]) {
+  for (const [buttonName, heading] of steps) {
+    await pressButton(page, buttonName);
+    await expectDarkScreen(page, getHeading(page, heading));
+  }
+  for (let index = 0; index < steps.length; index += 1) {
+    await pressButton(page, /^Back$/);
+  }
+}
+
 test('renders every screen dark after choosing Dark, also after a restart', async ({
   page,
   phone,
   chef,
 }) => {
-  const { light, dark } = tokens.colors;
+  await chef.createFind();
   await phone.open(chef);
   await openSettings(page);
   await expect(page.getByRole('radio', { name: 'System' })).toBeChecked();
@@ -33,13 +59,29 @@ test('renders every screen dark after choosing Dark, also after a restart', asyn
   await phone.setDevice({ network: 'airplane' });
   await phone.restart();
 
-  await expect.poll(() => getBackgroundColor(page)).toBe(dark.surfaceMuted);
-  for (const name of ['Logbook', 'Substitutes', 'Settings']) {
+  await expectDarkScreen(page, page.getByRole('button', { name: 'New find' }));
+  for (const name of ['Substitutes', 'Logbook', 'Settings']) {
     await page.getByRole('tab', { name }).click();
-    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-    expect(await getBackgroundColor(page), name).toBe(dark.background);
+    await expectDarkScreen(page, getHeading(page, name));
   }
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await visitDarkScreens(page, [[/1 chef/, 'Fleet settings']]);
+  await visitDarkScreens(page, [[/^Uploads/, 'Uploads']]);
+  await visitDarkScreens(page, [[/^Delete account/, 'Delete account']]);
+  await visitDarkScreens(page, [
+    [/^About/, 'About'],
+    [/^Privacy$/, 'Privacy'],
+  ]);
+  await openLogbook(page);
+  await visitDarkScreens(page, [
+    [/^Menton lemons(?!, Produce$)/, 'Visits'],
+    [/^Substitutes$/, 'Substitutes'],
+  ]);
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await pressButton(page, 'New find');
+  await expectDarkScreen(page, getHeading(page, 'New find'));
+  await pressButton(page, /^Change location/);
+  await expectDarkScreen(page, page.getByRole('button', { name: 'Use this location' }));
 });
 
 test("deletes the account with the chef's finds and session", async ({

@@ -13,7 +13,7 @@ interface FindOptions extends Partial<Schemas['CreateFindRequest']> {
   photos?: (string | Buffer)[];
 }
 
-export function readSampleImage(name: string) {
+function readSampleImage(name: string) {
   return readFile(path.join(SERVER_DIRECTORY, 'dev/sample-images', `${name}.jpg`));
 }
 

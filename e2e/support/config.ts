@@ -58,6 +58,8 @@ export function createSharedConfig(): PlaywrightTestConfig {
           '--disable-background-networking',
           `--disable-features=${DISABLED_FEATURES.join(',')}`,
           '--disable-gpu',
+          // A page lives for seconds, too short for the optimising compiler to repay its CPU time.
+          '--js-flags=--no-turbofan',
           '--no-proxy-server',
           '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
         ],

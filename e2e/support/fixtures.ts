@@ -22,7 +22,14 @@ interface TestFixtures {
   consoleProblems: string[];
 }
 
+/** Where these functions exist, React's development build traces every render for DevTools. */
+function disableReactTracing() {
+  Reflect.deleteProperty(console, 'timeStamp');
+  Reflect.deleteProperty(console, 'createTask');
+}
+
 async function createPhone(context: BrowserContext, page: Page) {
+  await page.addInitScript(disableReactTracing);
   const phone = new Phone(page, await context.newCDPSession(page));
   await phone.setScreen('standard');
   return phone;
