@@ -1,18 +1,23 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Fleet } from '../../services/apiTypes';
+import { selectUser } from './session';
 
 export interface Departure {
   fleetName: string | null;
   /** False when the owner removed the user or deleted the fleet. */
   wasVoluntary: boolean;
   draftCount: number;
+  /** Visits that were new or edited and not sent, and can no longer be. */
+  droppedVisitCount: number;
+  /** Their notes, which the user can still read and copy. */
+  droppedVisitNotes: string[];
 }
 
 export interface FleetState {
   details: Fleet | null;
   /** Why the user has no fleet, until they enter one. */
   departure: Departure | null;
-  /** True from a request to leave or delete the fleet until the server refuses it. */
+  /** True from a request to leave or delete the fleet until the server shows it had no effect. */
   isLeaveRequested: boolean;
 }
 
@@ -25,6 +30,7 @@ export const fleetSlice = createSlice({
     fleetReceived: (state, { payload }: PayloadAction<Fleet>) => {
       state.details = payload;
       state.departure = null;
+      state.isLeaveRequested = false;
     },
     leaveRequestChanged: (state, { payload }: PayloadAction<boolean>) => {
       state.isLeaveRequested = payload;
@@ -45,8 +51,12 @@ export const fleetSlice = createSlice({
 export const { fleetReceived, leaveRequestChanged, fleetLeft } = fleetSlice.actions;
 export const { selectFleet, selectDeparture, selectIsLeaveRequested } = fleetSlice.selectors;
 
-/** Display names by user id, of current and former members. */
-export const selectChefNames = createSelector([selectFleet], (fleet): Record<string, string> => {
-  const chefs = fleet ? [...fleet.formerMembers, ...fleet.members] : [];
-  return Object.fromEntries(chefs.map(chef => [chef.userId, chef.displayName]));
-});
+/** Display names by user id. It has the user's own even before the fleet has been pulled. */
+export const selectChefNames = createSelector(
+  [selectFleet, selectUser],
+  (fleet, user): Record<string, string> => {
+    const chefs = fleet ? [...fleet.formerMembers, ...fleet.members] : [];
+    const names = Object.fromEntries(chefs.map(chef => [chef.userId, chef.displayName]));
+    return user ? { ...names, [user.id]: user.displayName } : names;
+  },
+);

@@ -1,6 +1,7 @@
 import { deleteFindRecord } from '../../../dev/fake-api/database';
 import { advanceClock } from '../../../test-utils/clock';
-import { startSyncScenario } from '../../../test-utils/startStore';
+import { createScenario } from '../../../test-utils/scenario';
+import { startStore, startSyncScenario } from '../../../test-utils/startStore';
 import { selectFind, selectFinds } from '../selectors/finds';
 import { selectIsOffline } from '../slices/connection';
 import { selectLastOpenedAtByFindId } from '../slices/explored';
@@ -67,6 +68,15 @@ describe('the change feed', () => {
     store.dispatch(findsReceived([staleFind]));
 
     expect(selectFind(store.getState(), find.id)).toBeUndefined();
+  });
+
+  it("is not needed for the user's own name", async () => {
+    const scenario = await createScenario();
+    scenario.device.setConnected(false);
+
+    const store = await startStore(scenario);
+
+    expect(selectChefNames(store.getState())).toEqual({ [scenario.user.id]: 'Test Chef' });
   });
 
   it('fetches the name of a new member whose find arrives', async () => {

@@ -9,7 +9,7 @@ import { preferencesChanged } from '../slices/preferences';
 import { selectUser } from '../slices/session';
 import { exitFleet } from './membership';
 import { refreshAccount, signOut } from './session';
-import { saveFind } from './writes';
+import { confirmVisit, saveFind, updateVisit } from './writes';
 
 /** One find is only in the outbox, and the server has the text but not the photo of another. */
 async function startWithUnsentFinds() {
@@ -57,6 +57,28 @@ it('keeps unsent finds as drafts after a removal', async () => {
     fleetName: 'North Star',
     wasVoluntary: false,
     draftCount: 2,
+    droppedVisitCount: 0,
+    droppedVisitNotes: [],
+  });
+});
+
+it('reports the visits that a removal drops, with their notes', async () => {
+  const scenario = await startSyncScenario({ role: 'member' });
+  const { store, device } = scenario;
+  const [notedFind, plainFind] = [scenario.addFind(), scenario.addFind()];
+  await store.dispatch(refreshAccount());
+  device.setConnected(false);
+  const visitId = await store.dispatch(confirmVisit(notedFind.id, 'found'));
+  await store.dispatch(updateVisit(notedFind.id, visitId, { note: 'Ask for the 5 g tins.' }));
+  await store.dispatch(confirmVisit(plainFind.id, 'found'));
+  removeMembership(scenario.database, scenario.user);
+
+  device.setConnected(true);
+  await scenario.waitUntilIdle();
+
+  expect(selectDeparture(store.getState())).toMatchObject({
+    droppedVisitCount: 2,
+    droppedVisitNotes: ['Ask for the 5 g tins.'],
   });
 });
 

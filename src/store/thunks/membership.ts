@@ -1,13 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 import type { Fleet, User } from '../../services/apiTypes';
 import { createEditDraft, type Draft } from '../drafts/draft';
-import { selectFind } from '../selectors/finds';
+import { selectFind, selectFindOperations } from '../selectors/finds';
 import { selectUnsentFindIds } from '../selectors/syncStates';
 import { draftRemoved, draftStored, selectDrafts } from '../slices/drafts';
 import { selectFleetId } from '../slices/findCache';
 import { fleetLeft, fleetReceived, selectFleet, selectIsLeaveRequested } from '../slices/fleet';
 import { localMediaAdded, localMediaRemoved, selectLocalMediaById } from '../slices/localMedia';
 import { selectUser, userReceived } from '../slices/session';
+import { isVisitOperation, mergeVisitChanges, type VisitChanges } from '../sync/operations';
 import type { AppThunk, RootState } from '../types';
 
 /** Returns a draft for each find with unsent content, preferring an edit that is in progress. */
@@ -19,6 +20,16 @@ function collectUnsentWork(state: RootState): Draft[] {
     .map(findId => selectFind(state, findId))
     .filter(find => find !== undefined);
   return [...editDrafts, ...unsentFinds.map(find => createEditDraft(find.id, find))];
+}
+
+/** Returns the unsent changes of each visit that the user has not taken back. */
+function collectUnsentVisits(state: RootState): VisitChanges[] {
+  const operations = selectFindOperations(state).filter(isVisitOperation);
+  const visitIds = new Set(operations.map(operation => operation.visitId));
+  operations
+    .filter(operation => operation.type === 'deleteVisit')
+    .forEach(operation => visitIds.delete(operation.visitId));
+  return [...visitIds].map(visitId => mergeVisitChanges(operations, visitId));
 }
 
 /** Turns `draft` into the draft of a new find, with new ids because the server may know the old. */
@@ -51,12 +62,15 @@ export function exitFleet(): AppThunk {
       return;
     }
     const drafts = collectUnsentWork(state);
+    const visits = collectUnsentVisits(state);
     drafts.forEach(draft => dispatch(detachDraft(draft)));
     dispatch(
       fleetLeft({
         fleetName: selectFleet(state)?.name ?? null,
         wasVoluntary: selectIsLeaveRequested(state),
         draftCount: drafts.length,
+        droppedVisitCount: visits.length,
+        droppedVisitNotes: visits.flatMap(({ note }) => (note ? [note] : [])),
       }),
     );
     dispatch(userReceived({ ...user, fleetId: null }));
