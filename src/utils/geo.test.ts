@@ -66,3 +66,9 @@ it('lists the nearest items in order', () => {
 
   expect(listNearest(items, { lat: 0, lng: 0 }, 3).map(({ lng }) => lng)).toEqual([1, 2, 3]);
 });
+
+it('finds the nearest item when the items differ only in latitude', () => {
+  const items = [1.02, -1.01, 5, 1].map(lat => ({ lat, lng: 0 }));
+
+  expect(listNearest(items, { lat: 0, lng: 0 }, 1)).toEqual([{ lat: 1, lng: 0 }]);
+});

@@ -14,6 +14,8 @@ export interface Bounds {
 }
 
 const METERS_PER_KILOMETER = 1000;
+/** Rounded down, so that a difference in latitude gives a lower bound of the distance. */
+const METERS_PER_LATITUDE_DEGREE = 110_000;
 
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
   return computeHaversineDistance(from, to);
@@ -67,7 +69,8 @@ export function listNearest<Item extends Coordinates>(
   let nearestItems: Item[] = [];
   let cutoffMeters = Infinity;
   for (const item of items) {
-    if (getDistanceMeters(origin, item) < cutoffMeters) {
+    const minDistanceMeters = Math.abs(item.lat - origin.lat) * METERS_PER_LATITUDE_DEGREE;
+    if (minDistanceMeters < cutoffMeters && getDistanceMeters(origin, item) < cutoffMeters) {
       nearestItems = sortByDistance([...nearestItems, item], origin).slice(0, count);
       const lastItem = nearestItems[count - 1];
       cutoffMeters = lastItem ? getDistanceMeters(origin, lastItem) : Infinity;
