@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { getButton } from '../editorActions';
+import { createVideo } from '../../server/test-utils/media-files';
+import { getButton, getInput, openEditor } from '../editorActions';
 import { logFind, openUploads } from '../offlineSteps';
 import { expect, test } from '../support/screenshotFixtures';
 
@@ -40,6 +41,34 @@ test('waiting, held, sending and all sent', async ({ page, phone, chef, capture 
   await capture('all-sent');
 });
 
+test('a video, and its find while it waits', async ({ page, phone, chef, capture }) => {
+  await phone.open(chef);
+  await phone.setDevice({ network: 'airplane' });
+  await openEditor(page);
+  await getButton(page, 'Video').click();
+  const buffer = await createVideo({ durationSec: 24, frameByteSize: 200_000 });
+  await phone.pickFiles({ name: 'crab.mov', mimeType: 'video/quicktime', buffer });
+  await getInput(page, 'Ingredient').fill('Spider crab');
+  await page.getByRole('radio', { name: 'Seafood' }).click();
+  await getButton(page, 'Log find').click();
+  await getButton(page, 'Open Spider crab').click();
+  await capture('detail-waiting');
+
+  await getButton(page, 'View').click();
+  await page.getByRole('switch', { name: /Hold photos and videos/ }).click();
+  await phone.setDevice({ network: 'online' });
+  await expect(page.getByText('1 item to send')).toBeVisible();
+  await capture('video');
+
+  await getButton(page, 'Back').last().click();
+  await capture('detail-held', { withSmallScreen: true });
+
+  await page.route('**/api/media/*/complete', () => {});
+  await getButton(page, 'Send now').click();
+  await expect(getButton(page, 'View')).toBeVisible();
+  await capture('detail-sending');
+});
+
 test('failures', async ({ page, phone, chef, secondChef, capture }) => {
   const find = await secondChef.createFind({ ingredient: 'Saffron', category: 'spice' });
   await phone.open(chef);
@@ -68,7 +97,7 @@ test('failures', async ({ page, phone, chef, secondChef, capture }) => {
   await getButton(page, 'Remove: Photo 1, Menton lemons').click();
   await capture('remove-photo');
   await getButton(page, 'Keep it').click();
-  await getButton(page, 'Edit: Visit, Saffron').click();
+  await getButton(page, 'Keep the note: Visit, Saffron').click();
   await capture('move-note');
   await getButton(page, 'Save note').click();
   await getButton(page, /^Menton lemons Antibes/).click();

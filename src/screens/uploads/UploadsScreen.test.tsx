@@ -113,7 +113,7 @@ it("adds the note of a duplicate visit to the note of that day's visit", async (
   await store.dispatch(updateVisit(find.id, visitId, { note: 'Cash only' }));
   device.setConnected(true);
 
-  await pressButton('Edit: Visit, Saffron');
+  await pressButton('Keep the note: Visit, Saffron');
   await pressButton('Save note');
 
   expect(await screen.findByRole('heading', { name: 'All sent' })).toBeOnTheScreen();

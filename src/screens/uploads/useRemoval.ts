@@ -23,8 +23,11 @@ export function useRemoval(): RemovalControls {
   const [isOpen, setIsOpen] = useState(false);
 
   const confirmRemoval = ({ action }: Removal): void => {
-    setIsOpen(false);
-    dispatch(action);
+    // The button can be tapped again while the sheet slides away.
+    if (isOpen) {
+      setIsOpen(false);
+      dispatch(action);
+    }
   };
 
   return {

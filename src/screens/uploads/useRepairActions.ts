@@ -39,5 +39,8 @@ export function useRepairActions(operation: FindOperation, onEditNote: () => voi
   if (type === 'deleteFind' || type === 'deleteVisit') {
     return [retry];
   }
-  return [retry, { label: 'Edit', icon: Pencil, onPress: onEditNote }];
+  // A duplicate visit is refused at every attempt, so only its note can still be sent.
+  return rejection.code === 'already_confirmed_today'
+    ? [{ label: 'Keep the note', icon: FilePen, onPress: onEditNote }]
+    : [retry, { label: 'Edit', icon: Pencil, onPress: onEditNote }];
 }
