@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SavedSubstitutes } from '../../components/SavedSubstitutes';
 import type { Find } from '../../services/apiTypes';
 import { radius } from '../../theme/themes';
 import { DetailFooter } from './DetailFooter';
@@ -11,6 +10,7 @@ import { FindHero, useHeroHeight } from './FindHero';
 import { FindNotes } from './FindNotes';
 import { FindSummary } from './FindSummary';
 import { LocationCard } from './LocationCard';
+import { SavedSubstitutes } from './SavedSubstitutes';
 import { SupplierFinds } from './SupplierFinds';
 import { UnsentFindBanner } from './UnsentFindBanner';
 import { useVisitActions } from './useVisitActions';

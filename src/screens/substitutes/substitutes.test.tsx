@@ -221,17 +221,32 @@ describe("Save to the find's notes", () => {
 
     expect(scenario.database.substituteResults[0].result.findId).toBe(find.id);
   });
+});
 
-  it('shows a private note on its find with the exclusions and the reminder', async () => {
+describe('a private note on Find detail', () => {
+  async function openFindWithNote() {
     const scenario = await createScenario();
     const { id: findId } = scenario.addFind();
     const result = buildSubstituteResult({ findId, excludedIngredients: ['Nuts'] });
-    stubHistory(scenario, { results: [result] });
-    const app = await renderApp(scenario);
+    scenario.database.substituteResults.push({ userId: scenario.user.id, result });
+    await (await renderApp(scenario)).navigate('FindDetail', { findId });
+  }
 
-    await app.navigate('FindDetail', { findId });
+  it('shows its exclusions and the reminder to check labels', async () => {
+    await openFindWithNote();
 
     expect(await screen.findByText('Instead of Buttermilk · No nuts')).toBeOnTheScreen();
     expect(screen.getByText('Always check the label')).toBeOnTheScreen();
+  });
+
+  it('is restored by Undo after its removal', async () => {
+    await openFindWithNote();
+    await pressButton('Remove these substitutes');
+    await screen.findByText('Substitutes removed');
+    expect(screen.queryByText('Kefir')).toBeNull();
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('Kefir')).toBeOnTheScreen();
   });
 });

@@ -1,19 +1,19 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFailureToast } from '../hooks/useFailureToast';
-import { useSubstituteHistory } from '../hooks/useSubstituteHistory';
-import type { SubstituteResult } from '../services/apiTypes';
-import { substitutesApi } from '../store/api/substitutesApi';
-import { listConditions } from '../utils/exclusions';
-import { joinParts } from '../utils/text';
-import { Icon } from './Icon';
-import { LabelReminder } from './LabelReminder';
-import { ListGroup } from './ListGroup';
-import { SuggestionSummary } from './SuggestionSummary';
-import { TextButton } from './TextButton';
-import { useToast } from './Toast';
-import { Typography } from './Typography';
+import { Icon } from '../../components/Icon';
+import { LabelReminder } from '../../components/LabelReminder';
+import { ListGroup } from '../../components/ListGroup';
+import { SuggestionSummary } from '../../components/SuggestionSummary';
+import { TextButton } from '../../components/TextButton';
+import { useToast } from '../../components/Toast';
+import { Typography } from '../../components/Typography';
+import { useFailureToast } from '../../hooks/useFailureToast';
+import { useSubstituteHistory } from '../../hooks/useSubstituteHistory';
+import type { SubstituteResult } from '../../services/apiTypes';
+import { substitutesApi } from '../../store/api/substitutesApi';
+import { listConditions } from '../../utils/exclusions';
+import { joinParts } from '../../utils/text';
 
 interface SavedResultProps {
   result: SubstituteResult;
