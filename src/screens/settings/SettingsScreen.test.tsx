@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { pressButton } from '../../../test-utils/editorDriver';
 import { renderApp } from '../../../test-utils/renderApp';
 import { createScenario, type Scenario } from '../../../test-utils/scenario';
-import { selectChefNames } from '../../store/slices/fleet';
+import { selectFleet } from '../../store/slices/fleet';
 import { preferencesChanged } from '../../store/slices/preferences';
 import { deleteFind } from '../../store/thunks/writes';
 
@@ -17,7 +17,7 @@ function getAiSwitch() {
 }
 
 describe('Settings', () => {
-  it("changes the name on the profile and on the chef's finds", async () => {
+  it("changes the name on the profile and in the fleet's member list", async () => {
     const scenario = await createScenario();
     const { store } = await openSettings(scenario);
 
@@ -27,7 +27,7 @@ describe('Settings', () => {
     await scenario.waitUntilIdle();
 
     expect(await screen.findByText('Renamed Chef')).toBeOnTheScreen();
-    expect(selectChefNames(store.getState())[scenario.user.id]).toBe('Renamed Chef');
+    expect(selectFleet(store.getState())?.members).toMatchObject([{ displayName: 'Renamed Chef' }]);
   });
 
   it('grants AI consent only through the disclosure', async () => {
@@ -111,7 +111,7 @@ describe('Report', () => {
 
     expect(await screen.findByText('Report sent. Thank you.')).toBeOnTheScreen();
     expect(scenario.database.reports).toEqual([{ ...subject, message: 'Not food' }]);
-    await waitFor(() => expect(screen.queryByText('Report content')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Report content')).not.toBeOnTheScreen());
   });
 
   it('keeps the text after a failure, and asks before discarding it', async () => {

@@ -6,7 +6,7 @@ export function saveDisplayName(displayName: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { session }) => {
     const request = accountApi.endpoints.updateUser.initiate({ displayName }, { track: false });
     dispatch(applyUser(await dispatch(request).unwrap()));
-    // Finds and the member list take the name from the fleet's details.
+    // The member list takes the name from the fleet's details.
     void session?.refresh();
   };
 }
