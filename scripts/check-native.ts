@@ -7,6 +7,8 @@ import { PROJECT_ROOT, runReactNativeScript } from './runCommand';
 
 const PLATFORMS: PhonePlatform[] = ['android', 'ios'];
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test-utils', 'e2e', 'bench', 'server'];
+/** A class name occurs as an object key only in the compiled style sheet. */
+const COMPILED_STYLE_KEY = '"rounded-card":';
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 interface AutolinkingConfig {
@@ -52,7 +54,7 @@ async function checkCodegen(platform: PhonePlatform): Promise<void> {
 }
 
 async function checkReleaseBundle(platform: PhonePlatform): Promise<void> {
-  const { sourceMapPath, bytecodeByteCount } = await buildReleaseBundle(platform);
+  const { bundlePath, sourceMapPath, bytecodeByteCount } = await buildReleaseBundle(platform);
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   const modulePaths = sources.map(source => path.relative(PROJECT_ROOT, source));
   assert(modulePaths.includes('index.js'), `${sourceMapPath} does not list index.js.`);
@@ -63,6 +65,10 @@ async function checkReleaseBundle(platform: PhonePlatform): Promise<void> {
   assert(
     developmentPaths.length === 0,
     `The ${platform} release bundle contains ${developmentPaths.join(', ')}.`,
+  );
+  assert(
+    readFileSync(bundlePath, 'utf8').includes(COMPILED_STYLE_KEY),
+    `${bundlePath} lacks NativeWind's compiled styles. Was Metro started during the build?`,
   );
   const megabytes = (bytecodeByteCount / BYTES_PER_MEGABYTE).toFixed(2);
   console.log(`${platform}: ${modulePaths.length} modules, ${megabytes} MB of Hermes bytecode`);

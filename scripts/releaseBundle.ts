@@ -5,6 +5,7 @@ import { PROJECT_ROOT, runCommand, runReactNativeScript } from './runCommand';
 export type PhonePlatform = 'android' | 'ios';
 
 export interface ReleaseBundle {
+  bundlePath: string;
   sourceMapPath: string;
   bytecodeByteCount: number;
 }
@@ -51,5 +52,5 @@ export async function buildReleaseBundle(platform: PhonePlatform): Promise<Relea
     bundlePath,
   ]);
 
-  return { sourceMapPath, bytecodeByteCount: (await stat(bytecodePath)).size };
+  return { bundlePath, sourceMapPath, bytecodeByteCount: (await stat(bytecodePath)).size };
 }
