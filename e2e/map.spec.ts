@@ -47,6 +47,20 @@ test('searches the finds, and moves to the one chosen', async ({ page, phone, ch
   await expect(page.getByRole('button', { name: 'Open Sobrassada' })).toBeVisible();
 });
 
+test('shows every match of a search on the map', async ({ page, phone, chef }) => {
+  await chef.createFind({ ingredient: 'Sfusato lemons', lat: 40.634, lng: 14.603 });
+  await chef.createFind(SARDINES);
+  await chef.createFind({});
+  await phone.open(chef);
+
+  await page.getByRole('searchbox').fill(' LÉMON ');
+  await page.getByRole('button', { name: 'Show 2 finds on the map' }).click();
+
+  await expect(page.getByRole('button', { name: 'Sfusato lemons, Produce' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Menton lemons, Produce' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: '2 finds here' })).toBeVisible();
+});
+
 test('searches the ports, and moves to the one chosen', async ({ page, phone, chef }) => {
   await chef.createFind(SOBRASSADA);
   await chef.createFind({});

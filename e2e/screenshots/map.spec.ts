@@ -22,6 +22,7 @@ test('pins, list and filter', async ({ page, phone, seededFleet, capture }) => {
   await page.getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: 'Filter' }).click();
+  await expect(page.getByRole('button', { name: 'Reset' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('checkbox', { name: 'Seafood' }).click();
   await page.getByRole('checkbox', { name: 'Produce' }).click();
   await capture('filter');

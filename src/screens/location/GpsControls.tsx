@@ -49,7 +49,7 @@ export function GpsControls({ onLocated }: GpsControlsProps): ReactElement {
   };
 
   return (
-    <MapOverlay className="absolute bottom-0 left-0 right-0 top-0 p-3">
+    <MapOverlay className="absolute bottom-0 left-0 right-0 top-0 px-3 pb-8 pt-3">
       {isDenied && (
         <Banner
           isFloating

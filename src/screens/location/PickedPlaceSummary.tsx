@@ -5,7 +5,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { Typography } from '../../components/Typography';
 import type { LabelStatus } from './usePickedLocation';
 
-const MOVE_HINT = 'Move the map until the pin is on the stall.';
+const MOVE_HINT = 'Move the map to pin the stall.';
 const ZOOM_HINT = 'Search, or tap the map to zoom in.';
 
 const UNLABELLED_TITLES: Record<LabelStatus, string> = {

@@ -3,6 +3,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { FloatingPill } from '../../components/FloatingPill';
 import { formatCount } from '../../utils/text';
+import { useIsCompact } from './useIsCompact';
 
 interface FindsHerePillProps {
   visibleCount: number;
@@ -15,6 +16,7 @@ export function FindsHerePill({
   onOpenList,
   onShowNearest,
 }: FindsHerePillProps): ReactElement {
+  const isCompact = useIsCompact();
   return visibleCount > 0 ? (
     <FloatingPill
       icon={List}
@@ -22,6 +24,10 @@ export function FindsHerePill({
       onPress={onOpenList}
     />
   ) : (
-    <FloatingPill icon={Navigation} label="None here · Go to nearest" onPress={onShowNearest} />
+    <FloatingPill
+      icon={Navigation}
+      label={isCompact ? 'Go to nearest find' : 'None here · Go to nearest'}
+      onPress={onShowNearest}
+    />
   );
 }

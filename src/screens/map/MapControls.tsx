@@ -30,7 +30,7 @@ export function MapControls({ map, onFindPress }: MapControlsProps): ReactElemen
   const { filter, visible, selectedFind } = map;
   const filterSummary = describeSheetFilter(filter);
   const isCompact = useIsCompact();
-  const isEmpty = map.matchingCount === 0 && !selectedFind;
+  const isEmpty = map.isEmpty && !selectedFind;
   const showsMapButtons = !isEmpty && !(isCompact && selectedFind);
 
   return (
@@ -61,7 +61,7 @@ export function MapControls({ map, onFindPress }: MapControlsProps): ReactElemen
       <MapOverlay className="gap-4 pb-3">
         <MapOverlay className="flex-row items-end justify-between gap-3">
           <MapOverlay className="shrink flex-row">
-            {visible && showsMapButtons && (
+            {visible && map.matchingCount > 0 && showsMapButtons && (
               <FindsHerePill
                 visibleCount={visible.finds.length}
                 onOpenList={() => map.setListedFinds(visible.finds)}

@@ -101,7 +101,9 @@ describe('camera', () => {
 
     releaseFeed();
 
-    await waitFor(() => expect(screen.queryByText("Getting your fleet's finds")).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText("Getting your fleet's finds")).not.toBeOnTheScreen(),
+    );
     expect(getCamera()).toEqual(camera);
   });
 
@@ -175,6 +177,16 @@ describe('finds', () => {
     await pressButton(/^Palma, Spain/);
 
     expect(getCamera().center).toEqual({ lat: PALMA.lat, lng: PALMA.lng });
+  });
+
+  it('does not say "No place found" under the finds that match', async () => {
+    const { scenario } = await renderMap(SARDINES);
+    scenario.device.setConnected(false);
+
+    await userEvent.paste(screen.getByRole('searchbox'), 'sardine');
+
+    expect(await screen.findByText('Finds')).toBeOnTheScreen();
+    expect(screen.queryByText('No place found')).not.toBeOnTheScreen();
   });
 
   it('opens a draft', async () => {

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useChefPosition } from '../../hooks/useChefPosition';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useToday } from '../../hooks/useToday';
 import { PORT_ZOOM } from './camera';
 import { FilterButton } from './FilterButton';
 import { FilterSheet } from './FilterSheet';
@@ -20,6 +21,8 @@ export function MapScreen(): ReactElement {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { camera, filter, selectedFind } = map;
   const mapCenter = (camera.viewport ?? camera.initialCamera).center;
+  // The card, the list and the Offline banner name days relative to today.
+  useToday();
   useHardwareBack(useIsFocused() && selectedFind !== undefined, map.clearSelection);
 
   const openFind = (findId: string): void => {

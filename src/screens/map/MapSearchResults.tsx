@@ -16,6 +16,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectFinds } from '../../store/selectors/finds';
 import { formatDay } from '../../utils/dates';
 import type { Coordinates } from '../../utils/geo';
+import { parseSearchWords } from '../../utils/search';
 import { formatCount } from '../../utils/text';
 import { searchFinds } from './findSearch';
 
@@ -55,7 +56,7 @@ export function MapSearchResults({
 
   return (
     <SearchResultsPanel>
-      {findQuery === '' && placeSearch.places.length === 0 && (
+      {query.trim() === '' && placeSearch.places.length === 0 && (
         <EmptyState
           illustration={<IconCircle icon={Search} />}
           title="What are you after?"
@@ -70,6 +71,7 @@ export function MapSearchResults({
               key={find.id}
               find={find}
               detail={formatDay(find.createdAt)}
+              searchWords={parseSearchWords(findQuery)}
               onPress={() => onFindPress(find)}
             />
           ))}
@@ -89,7 +91,9 @@ export function MapSearchResults({
           )}
         </View>
       )}
-      <PlaceResults search={{ ...placeSearch, places }} onPlacePress={onPlacePress} />
+      {(matches.length === 0 || places.length > 0) && (
+        <PlaceResults search={{ ...placeSearch, places }} onPlacePress={onPlacePress} />
+      )}
     </SearchResultsPanel>
   );
 }

@@ -89,7 +89,7 @@ export function createSinglePin(find: Find): Pin {
   };
 }
 
-/** Returns the finds in view and their pins.  */
+/** Returns the finds in view and their pins. */
 export function computeVisibleContent(
   finds: Find[],
   viewport: MapViewport,

@@ -16,6 +16,8 @@ interface MapFindsInput {
 interface MapFinds {
   /** The finds that pass the filter, anywhere in the world. */
   matchingFinds: Find[];
+  /** True when the fleet has no finds, or the filter hides them all. */
+  isEmpty: boolean;
   /** Null until the map is laid out. */
   visible: VisibleContent | null;
 }
@@ -33,5 +35,7 @@ export function useMapFinds(input: MapFindsInput): MapFinds {
     () => viewport && computeVisibleContent(matchingFinds, viewport, selectedFindId),
     [matchingFinds, selectedFindId, viewport],
   );
-  return { matchingFinds, visible };
+  // The deferred list is still empty in the render that brings the first finds.
+  const isEmpty = input.finds.length === 0 || (finds.length > 0 && matchingFinds.length === 0);
+  return { matchingFinds, isEmpty, visible };
 }

@@ -22,6 +22,7 @@ const COVERED_OFFSET_RATIO = 1 / 6;
 export interface MapScreenState {
   camera: MapCameraState;
   hasFinds: boolean;
+  isEmpty: boolean;
   matchingCount: number;
   visible: VisibleContent | null;
   filter: FindFilter;
@@ -64,7 +65,12 @@ export function useMapScreen(): MapScreenState {
   );
   const camera = useMapCamera(finds);
   const { viewport, fitArea, moveCamera } = camera;
-  const { matchingFinds, visible } = useMapFinds({ finds, filter, viewport, selectedFindId });
+  const { matchingFinds, isEmpty, visible } = useMapFinds({
+    finds,
+    filter,
+    viewport,
+    selectedFindId,
+  });
   const currentCamera = viewport ?? camera.initialCamera;
   useBoundsPrefetch(viewport?.bounds);
 
@@ -122,6 +128,7 @@ export function useMapScreen(): MapScreenState {
   return {
     camera,
     hasFinds: finds.length > 0,
+    isEmpty,
     matchingCount: matchingFinds.length,
     visible,
     filter,
