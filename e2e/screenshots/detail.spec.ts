@@ -69,8 +69,9 @@ test("another chef's text-only find", async ({ page, phone, chef, secondChef, ca
   await capture('visit-confirmed');
 
   await page.getByRole('button', { name: 'Edit your visit' }).click();
+  await capture('visit-edit');
+
   const note = page.getByRole('textbox', { name: 'Note (optional)' });
-  await note.click();
   await note.fill('New harvest is in. Ask for the 5 g tins.');
   await capture('visit-note');
 

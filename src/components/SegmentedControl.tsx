@@ -37,7 +37,9 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             hitSlop={{ top: 4, bottom: 4 }}
             className={clsx(
-              'min-h-10 flex-1 flex-row items-center justify-center gap-1 rounded-pill active:opacity-70',
+              'min-h-10 flex-row items-center justify-center gap-1 rounded-pill active:opacity-70',
+              // Equal widths would cut a label off beside a long count on a narrow screen.
+              option.count === undefined ? 'flex-1' : 'flex-auto',
               isSelected ? 'bg-surface-raised' : 'bg-surface-muted',
             )}
             style={isSelected ? shadows.raised : undefined}

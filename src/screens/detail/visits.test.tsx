@@ -114,7 +114,9 @@ it('withdraws the offer of a note on leaving the find', async () => {
 
   await pressButton('Back');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Add a note' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Add a note' })).not.toBeOnTheScreen(),
+  );
 });
 
 it('removes a visit', async () => {

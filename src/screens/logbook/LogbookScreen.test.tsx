@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { buildFindContent, buildVisit } from '../../../test-utils/factories';
 import { renderApp } from '../../../test-utils/renderApp';
 import { createScenario, type Scenario } from '../../../test-utils/scenario';
@@ -88,6 +89,19 @@ it('does not rebuild its list until it is shown again', async () => {
   await app.navigate('Tabs', { screen: 'Logbook' });
 
   expect(await screen.findByText('1 find · 0 visits · 1 port')).toBeOnTheScreen();
+});
+
+it('corrects relative dates when the app is resumed the next day', async () => {
+  const scenario = await createScenario();
+  scenario.addFind({ createdAt: new Date().toISOString() });
+  await openLogbook(scenario);
+  await screen.findByText('Today');
+  const now = addDays(new Date(), 1);
+  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
+  scenario.device.setAppState('active');
+
+  expect(await screen.findByText('Yesterday')).toBeOnTheScreen();
 });
 
 it('exports a CSV file offline', async () => {
