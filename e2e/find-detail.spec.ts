@@ -51,8 +51,8 @@ test('keeps a slow drag past the middle on the next photo', async ({ page, phone
 
   await page.mouse.down();
   await page.mouse.move(60, 180, { steps: 5 });
-  // A vertical movement leaves the release without horizontal velocity.
-  await page.mouse.move(60, 210, { steps: 30 });
+  // A finger that comes to rest drifts, so the release has a small velocity the other way.
+  await page.mouse.move(65, 180, { steps: 30 });
   await page.mouse.up();
 
   await expect(page.getByText('2 / 2')).toBeVisible();
