@@ -7,6 +7,10 @@ import { fitCamera, getExtent, type Size, STALL_ZOOM, WORLD_WIDTH } from './came
 
 /** Finds that are drawn closer than this many points share a pin. */
 const CLUSTER_RADIUS = 56;
+/** Finds within a square of this many points are one input to the clustering. */
+const CELL_SIZE = 4;
+/** Exceeds the number of rows at any zoom, so that a column and a row make a unique key. */
+const CELL_KEY_STRIDE = 2 ** 30;
 /** The bounds exclude the map's padding, where pins still show between the controls. */
 const VIEWPORT_MARGIN_RATIO = 0.4;
 
@@ -24,7 +28,7 @@ export interface VisibleContent {
 }
 
 // Supercluster needs an index signature, which only a type alias has implicitly.
-type PinProperties = { find: Find; coverRank: number };
+type CellProperties = { finds: Find[] };
 
 const COVER_RANKS = { textOnly: 0, photo: 1, selected: 2 };
 
@@ -35,47 +39,63 @@ function getCoverRank(find: Find, selectedFindId: string | null): number {
   return getCoverPhoto(find.media) ? COVER_RANKS.photo : COVER_RANKS.textOnly;
 }
 
-function keepBetterCover(cover: PinProperties, candidate: PinProperties): void {
-  const isBetter =
-    candidate.coverRank === cover.coverRank
-      ? candidate.find.createdAt > cover.find.createdAt
-      : candidate.coverRank > cover.coverRank;
-  if (isBetter) {
-    Object.assign(cover, candidate);
-  }
+function chooseCover(finds: Find[], selectedFindId: string | null): Find {
+  return finds.reduce((cover, find) => {
+    const rankDifference = getCoverRank(find, selectedFindId) - getCoverRank(cover, selectedFindId);
+    const isBetter = rankDifference === 0 ? find.createdAt > cover.createdAt : rankDifference > 0;
+    return isBetter ? find : cover;
+  });
 }
 
-function clusterFinds(
+/** Supercluster takes n log n time, and the screen's size bounds the number of cells. */
+function groupIntoCells(
   finds: Find[],
   { center, zoom }: MapCamera,
-  selectedFindId: string | null,
-): Pin[] {
-  // Longitudes are relative to the centre, so that finds on both sides of 180° can merge.
-  const points = finds.map((find): PointFeature<PinProperties> => ({
-    type: 'Feature',
-    properties: { find, coverRank: getCoverRank(find, selectedFindId) },
-    geometry: { type: 'Point', coordinates: [wrapLongitude(find.lng - center.lng), find.lat] },
-  }));
+): PointFeature<CellProperties>[] {
+  const cellsPerDegree = (WORLD_WIDTH * 2 ** zoom) / 360 / CELL_SIZE;
+  const cellsByKey = new Map<number, PointFeature<CellProperties>>();
+  for (const find of finds) {
+    // Longitudes are relative to the centre, so that finds on both sides of 180° can merge.
+    const lng = wrapLongitude(find.lng - center.lng);
+    const key =
+      Math.floor(lng * cellsPerDegree) * CELL_KEY_STRIDE + Math.floor(find.lat * cellsPerDegree);
+    const cell = cellsByKey.get(key);
+    if (cell) {
+      cell.properties.finds.push(find);
+    } else {
+      cellsByKey.set(key, {
+        type: 'Feature',
+        properties: { finds: [find] },
+        geometry: { type: 'Point', coordinates: [lng, find.lat] },
+      });
+    }
+  }
+  return [...cellsByKey.values()];
+}
+
+function clusterFinds(finds: Find[], camera: MapCamera, selectedFindId: string | null): Pin[] {
   // Indexing every zoom level takes over a second on a phone, so this builds one scaled level.
-  const index = new Supercluster<PinProperties, PinProperties>({
+  const index = new Supercluster<CellProperties>({
     maxZoom: 0,
     extent: WORLD_WIDTH,
-    radius: CLUSTER_RADIUS / 2 ** zoom,
-    reduce: keepBetterCover,
-  }).load(points);
+    radius: CLUSTER_RADIUS / 2 ** camera.zoom,
+  }).load(groupIntoCells(finds, camera));
 
   return index.getClusters([-180, -90, 180, 90], 0).map(({ properties, geometry }): Pin => {
-    const { find } = properties;
-    if (!('cluster' in properties)) {
+    const pinFinds =
+      'cluster' in properties
+        ? index.getLeaves(properties.cluster_id, Infinity).flatMap(cell => cell.properties.finds)
+        : properties.finds;
+    const find = chooseCover(pinFinds, selectedFindId);
+    if (pinFinds.length === 1) {
       return createSinglePin(find);
     }
     const [relativeLng = 0, lat = 0] = geometry.coordinates;
     return {
-      position: { lat, lng: wrapLongitude(relativeLng + center.lng) },
+      position: { lat, lng: wrapLongitude(relativeLng + camera.center.lng) },
       find,
-      findCount: properties.point_count,
-      listFinds: () =>
-        index.getLeaves(properties.cluster_id, Infinity).map(leaf => leaf.properties.find),
+      findCount: pinFinds.length,
+      listFinds: () => pinFinds,
     };
   });
 }
