@@ -61,14 +61,14 @@ function applyDeadline(
   return new Promise((resolve, reject) => {
     const stopWaiting = (): void => {
       clearTimeout(timer);
-      signal?.removeEventListener('abort', cancel);
+      signal?.removeEventListener('abort', cancelRequest);
     };
-    const cancel = (): void => {
+    const cancelRequest = (): void => {
       stopWaiting();
       reject(new Error('The request timed out or was aborted.'));
     };
-    const timer = timeoutMs ? setTimeout(cancel, timeoutMs) : undefined;
-    signal?.addEventListener('abort', cancel);
+    const timer = timeoutMs ? setTimeout(cancelRequest, timeoutMs) : undefined;
+    signal?.addEventListener('abort', cancelRequest);
     void response.then(resolve, reject).finally(stopWaiting);
   });
 }
@@ -149,13 +149,16 @@ export class FakeNetwork {
     if (!this.isConnected || request.signal?.aborted) {
       throw new Error(`${route} could not be sent.`);
     }
-    const forward = (changes?: Partial<NetworkRequest>): Promise<NetworkResponse> =>
+    const forwardRequest = (changes?: Partial<NetworkRequest>): Promise<NetworkResponse> =>
       this.fetchFromApi({ ...request, ...changes });
     const rule = this.rules.find(other => other.remainingCount > 0 && other.pattern.test(route));
     if (rule) {
       rule.remainingCount -= 1;
     }
-    return applyDeadline(request, rule ? rule.interceptor(forward, request) : forward());
+    return applyDeadline(
+      request,
+      rule ? rule.interceptor(forwardRequest, request) : forwardRequest(),
+    );
   }
 
   private async fetchFromApi(request: NetworkRequest): Promise<NetworkResponse> {

@@ -51,7 +51,7 @@ export function requireRecord<Item>(record: Item | undefined): Item {
   return record;
 }
 
-function authenticate({ database, request }: Exchange): User {
+function authenticateRequest({ database, request }: Exchange): User {
   const session = database.sessions.find(
     ({ token }) => request.get('Authorization') === `Bearer ${token}`,
   );
@@ -85,6 +85,6 @@ export function defineRoute<Path extends keyof paths, Verb extends Method>(
   handle: (context: RouteContext<paths[Path][Verb]> & { user: User }) => Result<paths[Path][Verb]>,
 ): Route {
   return definePublicRoute(method, path, context =>
-    handle({ ...context, user: authenticate(context) }),
+    handle({ ...context, user: authenticateRequest(context) }),
   );
 }

@@ -16,7 +16,7 @@ interface Backend {
   urls: { apiUrl: string; controlUrl: string };
 }
 
-async function listen(app: Express, port: number, host: string): Promise<string> {
+async function startListening(app: Express, port: number, host: string): Promise<string> {
   const server = app.listen(port, host);
   await once(server, 'listening');
   return `http://${LOOPBACK_ADDRESS}:${(server.address() as AddressInfo).port}`;
@@ -43,8 +43,12 @@ export async function startBackend(settings: Record<string, string | undefined>)
   const dependencies = await createDependencies(config);
   const controlApi = createControlApi({ dependencies, inbox, identity, ai });
   const urls = {
-    apiUrl: await listen(createApp(dependencies), config.PORT, config.HOST),
-    controlUrl: await listen(controlApi, Number(settings.CONTROL_PORT ?? 0), LOOPBACK_ADDRESS),
+    apiUrl: await startListening(createApp(dependencies), config.PORT, config.HOST),
+    controlUrl: await startListening(
+      controlApi,
+      Number(settings.CONTROL_PORT ?? 0),
+      LOOPBACK_ADDRESS,
+    ),
   };
   return { dependencies, urls };
 }

@@ -31,15 +31,16 @@ it.each([
 });
 
 it('keeps the value of an invalid setting out of the message', () => {
-  const parse = () => parseConfig({ ...environment, DATABASE_URL: 'mysql://root:secret@db' });
+  const parseEnvironment = () =>
+    parseConfig({ ...environment, DATABASE_URL: 'mysql://root:secret@db' });
 
-  expect(parse).toThrow(/^(?!.*secret).*DATABASE_URL/s);
+  expect(parseEnvironment).toThrow(/^(?!.*secret).*DATABASE_URL/s);
 });
 
 it('rejects incomplete Apple settings', () => {
-  const parse = () => parseConfig({ ...environment, APPLE_BUNDLE_ID: 'app.quayside' });
+  const parseEnvironment = () => parseConfig({ ...environment, APPLE_BUNDLE_ID: 'app.quayside' });
 
-  expect(parse).toThrow(/Required with APPLE_BUNDLE_ID.*APPLE_PRIVATE_KEY/s);
+  expect(parseEnvironment).toThrow(/Required with APPLE_BUNDLE_ID.*APPLE_PRIVATE_KEY/s);
 });
 
 it('reads an Apple key written on one line', () => {

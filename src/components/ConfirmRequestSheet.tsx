@@ -32,7 +32,7 @@ export function ConfirmRequestSheet({
     messageOverrides,
   );
 
-  const close = (): void => {
+  const closeSheet = (): void => {
     clearError();
     onClose();
   };
@@ -40,7 +40,7 @@ export function ConfirmRequestSheet({
   return (
     <ConfirmSheet
       {...sheetProps}
-      onClose={close}
+      onClose={closeSheet}
       actions={[
         { label: confirmLabel, variant: confirmVariant, onPress: run, isLoading: isPending },
       ]}

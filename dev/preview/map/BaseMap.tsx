@@ -59,7 +59,7 @@ export function BaseMap({ map, markers }: BaseMapProps): ReactElement {
   const hasTiles = network === 'online' || network === 'slow';
 
   useLayoutEffect(() => {
-    const draw = (): void => {
+    const drawMap = (): void => {
       const context = canvasRef.current?.getContext('2d');
       if (!context) {
         return;
@@ -74,9 +74,9 @@ export function BaseMap({ map, markers }: BaseMapProps): ReactElement {
         drawBlankGrid(context, map, colors);
       }
     };
-    draw();
-    map.on('move resize', draw);
-    return () => void map.off('move resize', draw);
+    drawMap();
+    map.on('move resize', drawMap);
+    return () => void map.off('move resize', drawMap);
   }, [colors, hasTiles, layers, map, markers, towns]);
 
   return <canvas ref={canvasRef} className="media" data-loading={isLoading} />;

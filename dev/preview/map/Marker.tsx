@@ -25,9 +25,9 @@ export function Marker({ map, marker, onPress }: MarkerProps): ReactElement {
   const handleClick = useEffectEvent(() => onPress?.(id));
 
   useEffect(() => {
-    const listener = (): void => handleClick();
-    leafletMarker.on('click', listener).addTo(map);
-    return () => void leafletMarker.off('click', listener).remove();
+    const forwardClick = (): void => handleClick();
+    leafletMarker.on('click', forwardClick).addTo(map);
+    return () => void leafletMarker.off('click', forwardClick).remove();
   }, [leafletMarker, map]);
 
   useLayoutEffect(() => {

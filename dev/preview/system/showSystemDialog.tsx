@@ -21,20 +21,20 @@ export function showSystemDialog<Result>({
   const root = createRoot(dialog);
 
   return new Promise(resolve => {
-    const close = (result: Result | null): void => {
+    const closeDialog = (result: Result | null): void => {
       dialog.remove();
       root.unmount();
       resolve(result);
     };
-    dialog.oncancel = () => close(null);
+    dialog.oncancel = () => closeDialog(null);
     flushSync(() =>
       root.render(
         <>
           <header>
             <h2>{title}</h2>
-            <button onClick={() => close(null)}>{dismissLabel}</button>
+            <button onClick={() => closeDialog(null)}>{dismissLabel}</button>
           </header>
-          {renderContent(close)}
+          {renderContent(closeDialog)}
         </>,
       ),
     );

@@ -8,7 +8,7 @@ const SHORT_DEADLINE_MS = 300;
 const standIn = await startAiStandIn();
 const prompt = createSubstitutesPrompt({ ingredient: 'saffron', excludedIngredients: [] });
 
-function generate({ settings = {}, deadlineMs = undefined as number | undefined } = {}) {
+function generateOutput({ settings = {}, deadlineMs = undefined as number | undefined } = {}) {
   const client = createAiClient({ ...standIn.environment, ...settings }, deadlineMs);
   return client?.generate(prompt, new AbortController().signal);
 }
@@ -21,7 +21,7 @@ afterEach(() => vi.unstubAllEnvs());
 afterAll(() => standIn.close());
 
 it('requests structured output from the configured model', async () => {
-  await generate({ settings: { AI_MODEL: 'configured-model' } });
+  await generateOutput({ settings: { AI_MODEL: 'configured-model' } });
 
   expect(standIn.requests[0]?.body).toMatchObject({
     model: 'configured-model',
@@ -30,7 +30,7 @@ it('requests structured output from the configured model', async () => {
 });
 
 it('names the model that answered', async () => {
-  const reply = await generate({ settings: { AI_MODEL: 'configured-model' } });
+  const reply = await generateOutput({ settings: { AI_MODEL: 'configured-model' } });
 
   expect(reply?.model).toBe('development-stand-in');
 });
@@ -46,13 +46,13 @@ it.each([
 ] as const)('classifies mode %s as %s', async (mode, reason) => {
   standIn.setMode(mode);
 
-  await expect(generate()).rejects.toMatchObject({ reason });
+  await expect(generateOutput()).rejects.toMatchObject({ reason });
 });
 
 it.each(['timeout', 'long_retry_after'] as const)('ends mode %s at the deadline', async mode => {
   standIn.setMode(mode);
 
-  const reply = generate({ deadlineMs: SHORT_DEADLINE_MS });
+  const reply = generateOutput({ deadlineMs: SHORT_DEADLINE_MS });
 
   await expect(reply).rejects.toMatchObject({ reason: 'timeout' });
 });
@@ -61,7 +61,7 @@ it('sets a deadline of 20 seconds by default', async () => {
   const createTimeoutSignal = vi.spyOn(AbortSignal, 'timeout');
   onTestFinished(() => createTimeoutSignal.mockRestore());
 
-  await generate();
+  await generateOutput();
 
   expect(createTimeoutSignal).toHaveBeenCalledWith(20_000);
 });
@@ -70,14 +70,14 @@ it('classifies a closed port as unreachable', async () => {
   const closedStandIn = await startAiStandIn();
   await closedStandIn.close();
 
-  const reply = generate({ settings: closedStandIn.environment });
+  const reply = generateOutput({ settings: closedStandIn.environment });
 
   await expect(reply).rejects.toMatchObject({ reason: 'unreachable' });
 });
 
 it('retries after an overload', async () => {
   standIn.setMode('overloaded');
-  const reply = generate();
+  const reply = generateOutput();
   await expect.poll(() => standIn.requests.length, { timeout: 10_000 }).toBeGreaterThan(0);
 
   standIn.setMode('normal');
@@ -98,7 +98,7 @@ it('ignores ANTHROPIC_* variables', async () => {
   vi.stubEnv('ANTHROPIC_BASE_URL', `${standIn.environment.AI_BASE_URL}/machine`);
   vi.stubEnv('ANTHROPIC_CUSTOM_HEADERS', 'Authorization: Bearer machine-key\nX-Team: machine-team');
 
-  await generate();
+  await generateOutput();
 
   expect(JSON.stringify(standIn.requests[0]?.headers)).not.toContain('machine');
 });

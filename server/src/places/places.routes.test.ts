@@ -8,7 +8,7 @@ const ANTIBES = { label: 'Antibes, France', lat: 43.58127, lng: 7.12487, country
 const server = useTestServer();
 beforeAll(() => insertPlaces(server));
 
-async function get(path: string) {
+async function requestPlaces(path: string) {
   return server.request(await createUser(server)).get(path);
 }
 
@@ -19,7 +19,7 @@ it.each([
   ['/places/reverse?lat=43.586&lng=7.129', [ANTIBES]],
   ['/places/reverse?lat=30&lng=-40', []],
 ])('answers %s', async (path, places) => {
-  expect((await get(path)).body).toEqual({ places });
+  expect((await requestPlaces(path)).body).toEqual({ places });
 });
 
 it.each([
@@ -29,5 +29,5 @@ it.each([
   ['/places/reverse?lat=&lng=7', 'lat'],
   ['/places/reverse?lat=43&lng=181', 'lng'],
 ])('refuses %s', async (path, field) => {
-  expect(Object.keys((await get(path)).body.fieldErrors)).toEqual([field]);
+  expect(Object.keys((await requestPlaces(path)).body.fieldErrors)).toEqual([field]);
 });

@@ -22,18 +22,18 @@ function requestFix(enableHighAccuracy: boolean, timeoutMs: number): Promise<Pos
   return new Promise(resolve => {
     // Android calls neither callback after a SecurityException.
     const timer = setTimeout(() => resolve({ status: 'timeout' }), timeoutMs);
-    const settle = (result: PositionResult): void => {
+    const settleRequest = (result: PositionResult): void => {
       clearTimeout(timer);
       resolve(result);
     };
     SystemGeolocation.getCurrentPosition(
       ({ coords }) =>
-        settle({
+        settleRequest({
           status: 'located',
           position: { lat: coords.latitude, lng: coords.longitude },
           accuracyMeters: coords.accuracy,
         }),
-      ({ code }) => settle({ status: FAILURE_STATUSES[code] ?? 'unavailable' }),
+      ({ code }) => settleRequest({ status: FAILURE_STATUSES[code] ?? 'unavailable' }),
       { enableHighAccuracy, timeout: timeoutMs, maximumAge: MAX_FIX_AGE_MS },
     );
   });

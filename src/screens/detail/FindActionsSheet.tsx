@@ -40,11 +40,11 @@ export function FindActionsSheet({ find, isOpen, onClose }: FindActionsSheetProp
     onClose();
     action();
   };
-  const share = (): void =>
+  const shareFind = (): void =>
     reportFailure(sharing.shareText(formatShareText(find)), "Couldn't share this find.");
   const showOnMap = (): void =>
     navigation.navigate('Tabs', { screen: 'Map', params: { focusFindId: find.id } }, { pop: true });
-  const report = (): void =>
+  const reportFind = (): void =>
     navigation.navigate('Report', { topic: 'content', subjectId: find.id });
   const deleteAndLeave = async (): Promise<void> => {
     setIsConfirmingDeletion(false);
@@ -57,7 +57,7 @@ export function FindActionsSheet({ find, isOpen, onClose }: FindActionsSheetProp
     <>
       <Sheet isOpen={isOpen} onClose={onClose} title={find.ingredient}>
         <ListGroup>
-          <ListRow label="Share" icon={Share} onPress={closeAndRun(share)} />
+          <ListRow label="Share" icon={Share} onPress={closeAndRun(shareFind)} />
           <ListRow label="Show on the map" icon={MapPin} onPress={closeAndRun(showOnMap)} />
           {isAuthor && (
             <ListRow label="Edit" icon={Pencil} onPress={closeAndRun(() => openEdit(find.id))} />
@@ -70,7 +70,7 @@ export function FindActionsSheet({ find, isOpen, onClose }: FindActionsSheetProp
               onPress={closeAndRun(() => setIsConfirmingDeletion(true))}
             />
           ) : (
-            <ListRow label="Report" icon={Flag} onPress={closeAndRun(report)} />
+            <ListRow label="Report" icon={Flag} onPress={closeAndRun(reportFind)} />
           )}
         </ListGroup>
       </Sheet>

@@ -23,7 +23,7 @@ export function MediaViewerScreen({
   // An edit that arrives meanwhile must not swap the item that the chef is looking at.
   const [media] = useState(find?.media ?? []);
   const item = media[index];
-  const close = (): void => navigation.goBack();
+  const closeViewer = (): void => navigation.goBack();
 
   if (!find || !item) {
     return <DeletedFind />;
@@ -34,10 +34,10 @@ export function MediaViewerScreen({
       {item.kind === 'video' ? (
         <VideoPlayback mediaId={item.id} />
       ) : (
-        <PhotoGallery photos={photos} initialIndex={photos.indexOf(item)} onClose={close} />
+        <PhotoGallery photos={photos} initialIndex={photos.indexOf(item)} onClose={closeViewer} />
       )}
       <View className="absolute left-4 mt-2" style={{ top }}>
-        <IconButton icon={X} label="Close" variant="floating" onPress={close} />
+        <IconButton icon={X} label="Close" variant="floating" onPress={closeViewer} />
       </View>
     </ThemeProvider>
   );

@@ -33,7 +33,7 @@ export function VisitSheet({ visit, shouldFocusNote, onDone }: VisitSheetProps):
   const isOutcomeChanged = values.outcome !== savedValues.outcome;
   const keepEditing = (): void => setStep('editing');
 
-  const save = async (): Promise<void> => {
+  const saveVisit = async (): Promise<void> => {
     Keyboard.dismiss();
     onDone();
     if (isNoteChanged || isOutcomeChanged) {
@@ -47,7 +47,7 @@ export function VisitSheet({ visit, shouldFocusNote, onDone }: VisitSheetProps):
     }
   };
 
-  const remove = async (): Promise<void> => {
+  const removeVisit = async (): Promise<void> => {
     onDone();
     await dispatch(deleteVisit(visit.findId, visit.id));
     showToast({ message: 'Visit removed', icon: Trash });
@@ -65,7 +65,7 @@ export function VisitSheet({ visit, shouldFocusNote, onDone }: VisitSheetProps):
           initialValues={values}
           noteRef={noteRef}
           onChange={setValues}
-          onSave={() => reportFailure(save(), STORAGE_FAILURE_MESSAGE)}
+          onSave={() => reportFailure(saveVisit(), STORAGE_FAILURE_MESSAGE)}
           onRemove={() => setStep('removing')}
         />
       </Sheet>
@@ -86,7 +86,7 @@ export function VisitSheet({ visit, shouldFocusNote, onDone }: VisitSheetProps):
           {
             label: 'Remove',
             variant: 'danger',
-            onPress: () => reportFailure(remove(), STORAGE_FAILURE_MESSAGE),
+            onPress: () => reportFailure(removeVisit(), STORAGE_FAILURE_MESSAGE),
           },
         ]}
       />

@@ -40,7 +40,7 @@ export function useLeaveGuard(isImporting: boolean): LeaveGuard {
     [dispatch, draftId],
   );
 
-  const leave = (): void => {
+  const leaveEditor = (): void => {
     setBlockedAction(null);
     if (blockedAction) {
       navigation.dispatch(blockedAction);
@@ -52,11 +52,11 @@ export function useLeaveGuard(isImporting: boolean): LeaveGuard {
     keepEditing: () => setBlockedAction(null),
     saveAndLeave: () => {
       isDraftKeptRef.current = true;
-      leave();
+      leaveEditor();
       showToast({ message: 'Draft saved in your Logbook' });
     },
     discardAndLeave: () => {
-      leave();
+      leaveEditor();
       dispatch(discardDraft(draftId));
     },
     allowLeaving: () => {

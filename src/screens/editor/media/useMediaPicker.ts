@@ -42,7 +42,7 @@ export function useMediaPicker(): MediaPickerState {
     setIsImporting(false);
   };
 
-  const pick = async (source: PickSource): Promise<void> => {
+  const importFromSource = async (source: PickSource): Promise<void> => {
     isBusyRef.current = true;
     Keyboard.dismiss();
     setFailure(null);
@@ -62,7 +62,7 @@ export function useMediaPicker(): MediaPickerState {
     failure,
     pick: source => {
       if (!isBusyRef.current) {
-        void pick(source);
+        void importFromSource(source);
       }
     },
     dismissFailure: () => setFailure(null),
