@@ -40,6 +40,18 @@ it('points to a match in another tab', async () => {
   expect(screen.getByRole('tab', { name: /Visits/ })).toHaveTextContent('Visits1');
 });
 
+it('opens the tab that has the match', async () => {
+  const scenario = await createScenario();
+  const visits = [buildVisit({ userId: scenario.user.id, note: 'Like the Rungis one' })];
+  scenario.addFind({ authorId: scenario.addMember().id, visits });
+  await openLogbook(scenario);
+  typeQuery('rungis');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Show 1 in Visits' }));
+
+  expect(await screen.findByTestId('search-match')).toHaveTextContent('Rungis');
+});
+
 it('clears the search and the filter from the no-match state', async () => {
   const scenario = await createScenario();
   scenario.addFind({ ingredient: 'Saffron', category: 'spice' });

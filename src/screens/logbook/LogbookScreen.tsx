@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { TabParamList } from '../../navigation/routes';
+import type { LogbookTab, TabParamList } from '../../navigation/routes';
 import { CategoryFilter } from './CategoryFilter';
 import { LogbookList } from './LogbookList';
 import { LogbookPlaceholder } from './LogbookPlaceholder';
@@ -31,6 +31,7 @@ export function LogbookScreen({
   const { width, height, fontScale } = useWindowDimensions();
   const isTitleHidden =
     isKeyboardVisible || (logbook.query !== '' && height / fontScale < MIN_REGULAR_WINDOW.height);
+  const selectTab = (value: LogbookTab): void => navigation.setParams({ tab: value });
   const isComplete = download.status === 'complete';
 
   return (
@@ -57,7 +58,7 @@ export function LogbookScreen({
               count: matchCounts?.[value],
             }))}
             value={tab}
-            onChange={value => navigation.setParams({ tab: value })}
+            onChange={selectTab}
           />
           <CategoryFilter value={filter.category} onChange={logbook.setCategory} />
         </View>
@@ -74,7 +75,12 @@ export function LogbookScreen({
         }
         emptyState={
           matchCounts && isComplete ? (
-            <NoMatches matchCounts={matchCounts} onClear={logbook.clearFilter} />
+            <NoMatches
+              filter={filter}
+              onTabChange={selectTab}
+              matchCounts={matchCounts}
+              onClear={logbook.clearFilter}
+            />
           ) : (
             <LogbookPlaceholder tab={tab} download={download} />
           )
