@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Find } from '../services/apiTypes';
+import { getTownName } from '../utils/text';
 import { HighlightedText } from './HighlightedText';
 import { Typography } from './Typography';
 
@@ -11,7 +12,7 @@ interface FindSourceLineProps {
 /** A row's "Chez Odile · Antibes". It wraps during a search, so that no match is cut off. */
 export function FindSourceLine({ find, searchWords }: FindSourceLineProps): ReactElement | null {
   const { supplierName, placeLabel } = find;
-  const town = placeLabel?.split(',')[0];
+  const town = getTownName(placeLabel);
   if (!supplierName && !town) {
     return null;
   }

@@ -40,9 +40,14 @@ export function formatDay(isoDate: string): string {
   return ['Today', 'Yesterday'][countDaysSince(isoDate)] ?? formatShortDate(isoDate);
 }
 
+/** Formats "today", "yesterday", "tomorrow" or a short date. */
+export function formatDayInSentence(isoDate: string): string {
+  return (
+    ['tomorrow', 'today', 'yesterday'][countDaysSince(isoDate) + 1] ?? formatShortDate(isoDate)
+  );
+}
+
 /** Formats "today at 14:05", "tomorrow at 01:00" or "3 Feb at 14:05" in the phone's time zone. */
 export function formatMoment(timestamp: string): string {
-  const day =
-    ['tomorrow', 'today', 'yesterday'][countDaysSince(timestamp) + 1] ?? formatShortDate(timestamp);
-  return `${day} at ${format(parseISO(timestamp), 'HH:mm')}`;
+  return `${formatDayInSentence(timestamp)} at ${format(parseISO(timestamp), 'HH:mm')}`;
 }

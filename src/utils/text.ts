@@ -24,3 +24,8 @@ export function getLengthError(text: string, maxLength: number): string | undefi
     ? `That is ${formatCount(excessLength, 'character')} too long.`
     : undefined;
 }
+
+/** Returns "Antibes" for "Antibes, France". */
+export function getTownName(placeLabel: string | null): string | undefined {
+  return placeLabel?.split(',')[0];
+}

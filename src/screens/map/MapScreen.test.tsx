@@ -179,6 +179,22 @@ describe('finds', () => {
     expect(getCamera().center).toEqual({ lat: PALMA.lat, lng: PALMA.lng });
   });
 
+  it('offers only towns of the same name beside the finds that match', async () => {
+    const { scenario } = await renderMap(SARDINES);
+    const places = ['Walnut, United States', 'Sardinera, Spain'].map(label => ({
+      label,
+      lat: 0,
+      lng: 0,
+      countryCode: 'ES',
+    }));
+    scenario.network.respond('GET /places/search', 200, { places });
+
+    await userEvent.paste(screen.getByRole('searchbox'), 'sardine');
+
+    expect(await screen.findByText('Sardinera, Spain')).toBeOnTheScreen();
+    expect(screen.queryByText('Walnut, United States')).not.toBeOnTheScreen();
+  });
+
   it('does not say "No place found" under the finds that match', async () => {
     const { scenario } = await renderMap(SARDINES);
     scenario.device.setConnected(false);

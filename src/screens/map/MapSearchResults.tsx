@@ -16,11 +16,11 @@ import { useAppSelector } from '../../store/hooks';
 import { selectFinds } from '../../store/selectors/finds';
 import { formatDay } from '../../utils/dates';
 import type { Coordinates } from '../../utils/geo';
-import { parseSearchWords } from '../../utils/search';
+import { containsAllWords, normalizeText, parseSearchWords } from '../../utils/search';
 import { formatCount } from '../../utils/text';
 import { searchFinds } from './findSearch';
 
-/** A word that matches finds is rarely meant as a town, so few towns are offered with them. */
+/** A word that matches finds is rarely meant as a town, so only towns of that name join them. */
 const MAX_PLACE_COUNT_WITH_FINDS = 2;
 
 export interface MapSearchActions {
@@ -49,9 +49,12 @@ export function MapSearchResults({
     [findQuery, finds, mapCenter],
   );
 
+  const searchWords = parseSearchWords(findQuery);
   const places =
     matches.length > 0
-      ? placeSearch.places.slice(0, MAX_PLACE_COUNT_WITH_FINDS)
+      ? placeSearch.places
+          .filter(place => containsAllWords(normalizeText(place.label), searchWords))
+          .slice(0, MAX_PLACE_COUNT_WITH_FINDS)
       : placeSearch.places;
 
   return (
@@ -71,7 +74,7 @@ export function MapSearchResults({
               key={find.id}
               find={find}
               detail={formatDay(find.createdAt)}
-              searchWords={parseSearchWords(findQuery)}
+              searchWords={searchWords}
               onPress={() => onFindPress(find)}
             />
           ))}

@@ -17,11 +17,11 @@ import { FADE_DURATION_MS } from '../../theme/motion';
 import { shadows } from '../../theme/shadows';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CATEGORY_LABELS } from '../../utils/categories';
-import { formatDay } from '../../utils/dates';
+import { formatDayInSentence } from '../../utils/dates';
 import { describeFreshness } from '../../utils/freshness';
 import { formatDistance, getDistanceMeters } from '../../utils/geo';
 import { formatPrice } from '../../utils/price';
-import { joinParts } from '../../utils/text';
+import { getTownName, joinParts } from '../../utils/text';
 import { useIsCompact } from './useIsCompact';
 
 const THUMBNAIL_SIZE = 104;
@@ -34,7 +34,7 @@ function StatusBadge({ find, syncState }: { find: Find; syncState?: SyncState })
   return find.visits.length > 0 ? (
     <FreshnessBadge visits={find.visits} />
   ) : (
-    <Badge label={formatDay(find.createdAt)} icon={CalendarDays} />
+    <Badge label={`Logged ${formatDayInSentence(find.createdAt)}`} icon={CalendarDays} />
   );
 }
 
@@ -48,7 +48,7 @@ export function PreviewCard({ find, onPress }: PreviewCardProps): ReactElement {
   const isCompact = useIsCompact();
   const chefPosition = useChefPosition();
   const distance = chefPosition && formatDistance(getDistanceMeters(chefPosition, find));
-  const source = find.supplierName ?? find.placeLabel;
+  const source = find.supplierName ?? getTownName(find.placeLabel);
   const price = formatPrice(find);
   const syncState = useAppSelector(state => selectSyncState(state, find.id));
   const [latestVisit] = find.visits;
