@@ -64,7 +64,7 @@ test('loading', async ({ page, phone, chef, backend, capture }) => {
 test('limit reached', async ({ page, phone, chef, capture }) => {
   await answerHistory(page, { quota: { remainingCount: 0 } });
   await openTab(page, phone, chef);
-  await expect(page.getByText("You have used today's requests")).toBeVisible();
+  await expect(page.getByText("You've reached the daily limit")).toBeVisible();
   await capture('limit-reached');
 });
 

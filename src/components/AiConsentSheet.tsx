@@ -35,7 +35,7 @@ export function AiConsentSheet({ onAllow, ...sheetProps }: AiConsentSheetProps):
     >
       <FactList tone="accent" facts={DISCLOSURES} />
       <Typography variant="caption" color="textSecondary">
-        Never your name, fleet or exact position. You can withdraw this in Settings.
+        Your name and exact position aren't sent. You can turn this off in Settings.
       </Typography>
     </ConfirmSheet>
   );

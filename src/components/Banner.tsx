@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -31,7 +32,10 @@ export function Banner({
     <View
       role="status"
       aria-live="polite"
-      className="min-h-[52px] flex-row items-center gap-3 rounded-input px-3.5 py-2.5"
+      className={clsx(
+        'min-h-[52px] flex-row items-center gap-3 rounded-input px-3.5 py-2.5',
+        isFloating && 'border border-floating-border',
+      )}
       style={[{ backgroundColor: background }, isFloating && shadows.floating]}
     >
       <Icon icon={icon} color={color} />

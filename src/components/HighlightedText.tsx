@@ -13,12 +13,12 @@ interface HighlightedTextProps {
 
 /** Marks the matches of `words` in `text`. Place it inside a `Typography`. */
 export function HighlightedText({ text, words, isSerif }: HighlightedTextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   if (words.length === 0) {
     return <>{text}</>;
   }
   const matchStyle = {
-    color: colors.text,
+    color: scheme === 'dark' ? colors.warning : colors.text,
     backgroundColor: colors.warningMuted,
     fontFamily: isSerif ? fontFamilies.serifBold : fontFamilies.bold,
   };

@@ -38,5 +38,5 @@ export function Skeleton({ label, children }: SkeletonProps): ReactElement {
 }
 
 export function SkeletonBlock({ className }: { className: string }): ReactElement {
-  return <View className={clsx('bg-surface-muted', className)} />;
+  return <View className={clsx('bg-border', className)} />;
 }

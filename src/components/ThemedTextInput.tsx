@@ -20,6 +20,8 @@ const styles = StyleSheet.create({
   multiline: {
     flex: 1,
     minHeight: 74,
+    // Keeps the error below a long note on screen.
+    maxHeight: 220,
     paddingTop: 14,
     paddingBottom: 14,
     paddingHorizontal: 0,

@@ -20,7 +20,7 @@ import { Typography } from './Typography';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 /** Clears the tab bar and a screen's pinned button. */
-const BOTTOM_CLEARANCE = 96;
+const BOTTOM_CLEARANCE = 106;
 const MIN_HEIGHT = 50;
 
 interface ToastContent {
@@ -90,7 +90,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         >
           <View
             role="alert"
-            className="flex-row items-center gap-3 rounded-2xl bg-text px-4 py-2"
+            className="flex-row items-center gap-2 rounded-2xl bg-text px-4 py-2"
             style={[shadows.floating, { minHeight: MIN_HEIGHT }]}
             onLayout={event => setToastHeight(event.nativeEvent.layout.height)}
           >
@@ -115,4 +115,4 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ position: { position: 'absolute', left: 20, right: 20 } });
+const styles = StyleSheet.create({ position: { position: 'absolute', left: 16, right: 16 } });

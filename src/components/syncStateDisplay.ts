@@ -17,7 +17,7 @@ export function describeSyncState(state: SyncState): SyncStateDisplay {
     case 'queued':
       return { label: 'Waiting to send', icon: Clock, tone: 'warning' };
     case 'held':
-      return { label: 'Media on hold', icon: Pause, tone: 'warning' };
+      return { label: 'Upload on hold', icon: Pause, tone: 'warning' };
     case 'uploading':
       return {
         label: `Uploading ${state.itemNumber} of ${state.itemCount}`,

@@ -30,14 +30,14 @@ const MESSAGES: Record<ApiFailure['code'], string> = {
   payload_too_large: 'That is too large to send.',
   file_too_large: 'The file is too large. Photos can be 25 MB and videos 150 MB.',
   file_type_unsupported: "That kind of file can't be used. Choose a photo or a video.",
-  file_unreadable: "The file is damaged and can't be read.",
+  file_unreadable: 'The photo or video is damaged. Remove it and add it again.',
   video_too_long: 'The video is longer than 30 seconds.',
   too_many_media_items: 'A find can have up to 6 photos and videos.',
   photo_unreadable: "Couldn't read this photo",
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   daily_limit_reached: "You have reached today's limit.",
   ai_not_configured: "This feature isn't set up on your Quayside server.",
-  ai_failed: "The suggestions didn't come through. Try again.",
+  ai_failed: "The suggestions didn't come through.",
 };
 
 /** Returns the sentence that explains `error` to the user. */

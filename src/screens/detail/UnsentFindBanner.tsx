@@ -47,14 +47,14 @@ export function UnsentFindBanner({ findId }: UnsentFindBannerProps): ReactElemen
           message={getFailureMessage(work.failure)}
           action={{ label: 'Retry', onPress: () => dispatch(retryFailedWork(work)) }}
         />
-        <TextButton label="Fix or discard in Uploads" onPress={openUploads} />
+        <TextButton label="Open Uploads" onPress={openUploads} />
       </View>
     );
   }
   return (
     <Banner
       {...{ icon, tone, title }}
-      message={`Saved on this phone. The fleet sees ${isUnpublished ? 'it once it is' : 'your changes once they are'} sent.`}
+      message={`Saved on this phone. The fleet sees ${isUnpublished ? 'this find once it is' : 'your changes once they are'} sent.`}
       action={
         syncState.status === 'held'
           ? { label: 'Send now', onPress: () => dispatch(releaseHeldUploads(work.uploads)) }

@@ -30,7 +30,7 @@ export function VisitsSection({ visits, actions }: VisitsSectionProps): ReactEle
       </View>
       {visits.length === 0 && (
         <Typography variant="bodySmall" color="textSecondary">
-          At the stall? Confirm your visit, so the fleet knows it is still there.
+          At the stand? Confirm your visit, so the fleet knows it is still there.
         </Typography>
       )}
       <ExpandableList

@@ -4,11 +4,11 @@ import type { LeaveGuard } from './useLeaveGuard';
 
 const NEW_FIND_TEXT = {
   title: 'Leave this find?',
-  message: "It hasn't been logged yet. A draft stays on this phone, in your Logbook.",
+  message: "It hasn't been logged yet. A draft stays on this phone, in your logbook.",
 };
 const EDIT_TEXT = {
   title: 'Leave without saving?',
-  message: "The fleet won't see your changes. A draft keeps them on this phone, in your Logbook.",
+  message: "The fleet won't see your changes. A draft keeps them on this phone, in your logbook.",
 };
 
 interface LeaveSheetProps {

@@ -53,7 +53,7 @@ export function useLeaveGuard(isImporting: boolean): LeaveGuard {
     saveAndLeave: () => {
       isDraftKeptRef.current = true;
       leaveEditor();
-      showToast({ message: 'Draft saved in your Logbook' });
+      showToast({ message: 'Draft saved in your logbook' });
     },
     discardAndLeave: () => {
       leaveEditor();

@@ -1,12 +1,14 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Typography } from '../../components/Typography';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { INVITE_CODE_LENGTH } from './fleetInput';
 
 const GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
+/** In a narrower window a W in the title size touches the edges of its tile. */
+const MIN_LARGE_TYPE_WIDTH = 360;
 
 interface InviteCodeProps {
   /** Null while a replaced code is being fetched. */
@@ -14,6 +16,7 @@ interface InviteCodeProps {
 }
 
 export function InviteCode({ code }: InviteCodeProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TYPE_WIDTH;
   return (
     <View className="items-center gap-3">
       <SectionLabel>Invite code</SectionLabel>
@@ -29,10 +32,13 @@ export function InviteCode({ code }: InviteCodeProps): ReactElement {
             key={index}
             className={clsx(
               'h-[50px] flex-1 items-center justify-center rounded-[10px] bg-surface-muted',
-              index === GROUP_LENGTH && 'ml-2.5',
+              index === GROUP_LENGTH && 'ml-1.5',
             )}
           >
-            <Typography variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            <Typography
+              variant={isNarrow ? 'heading' : 'title'}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {code?.[index]}
             </Typography>
           </View>

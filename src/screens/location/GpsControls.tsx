@@ -56,7 +56,7 @@ export function GpsControls({ onLocated }: GpsControlsProps): ReactElement {
           icon={LocateOff}
           tone="warning"
           title="Location is off"
-          message="Allow it to use GPS."
+          message="Turn it on to use GPS."
           action={{ label: 'Settings', onPress: () => void permissions.openSystemSettings() }}
         />
       )}

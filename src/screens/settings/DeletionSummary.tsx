@@ -11,7 +11,7 @@ const DELETED_DATA: Fact[] = [
   {
     icon: MapPin,
     title: 'Your finds, photos and videos',
-    text: 'They disappear for every chef, also in fleets you have left.',
+    text: 'They disappear for every chef, even in fleets you have left.',
   },
   {
     icon: BookOpen,

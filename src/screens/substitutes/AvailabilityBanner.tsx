@@ -32,7 +32,7 @@ export function AvailabilityBanner({ availability }: AvailabilityBannerProps): R
         <Banner
           icon={Hourglass}
           tone="warning"
-          title="You have used today's requests"
+          title="You've reached the daily limit"
           message={`You can ask again ${formatMoment(availability.resetsAt)}.`}
         />
       );

@@ -56,8 +56,8 @@ export function SaveToFindButton({ find, result, onDone }: SaveToFindButtonProps
       return 'Your fleet sees it in the availability notes.';
     }
     return isAuthor
-      ? "The find's notes are full, so only you will see it."
-      : "It is another chef's find, so only you will see it.";
+      ? "The find's notes are full, so your note stays private."
+      : "This is another chef's find, so your note stays private.";
   };
 
   return (

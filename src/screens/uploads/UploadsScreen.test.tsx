@@ -71,7 +71,9 @@ it('gives the reason for a refused photo, and asks before removing it', async ()
   const { network, database, logPhotoFind } = await openUploads();
   network.respondWithError('POST /media/*/complete', 422, 'file_unreadable');
   await logPhotoFind();
-  expect(await screen.findByText("The file is damaged and can't be read.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The photo or video is damaged. Remove it and add it again.'),
+  ).toBeOnTheScreen();
 
   await pressButton('Remove: Photo 1, Limes');
   expect(database.finds[1].media).toHaveLength(1);

@@ -14,7 +14,7 @@ import { AnalysisResultBanner } from './AnalysisResultBanner';
 import type { PhotoAnalysisState } from './usePhotoAnalysis';
 
 const OFFLINE_HINT =
-  'Analysis needs a connection. Fill it in yourself, or save a draft and analyse it later.';
+  'Analysis needs a connection. Fill in the details yourself, or save a draft for later.';
 const SEVERAL_PHOTOS_HINT = 'Uses the cover. Tap another photo to analyse that one.';
 
 interface AnalysisPanelProps {

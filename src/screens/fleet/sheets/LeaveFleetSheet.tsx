@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ConfirmRequestSheet } from '../../../components/ConfirmRequestSheet';
 import { ExportLogbookButton } from '../../../components/ExportLogbookButton';
 import { useAppDispatch } from '../../../store/hooks';
@@ -18,7 +19,9 @@ export function LeaveFleetSheet({ fleet, ...sheetProps }: FleetSheetProps): Reac
       onConfirm={() => dispatch(leaveFleet(fleet.id))}
     >
       <UnsentWorkWarning />
-      <ExportLogbookButton />
+      <View className="-mb-2.5 pt-2">
+        <ExportLogbookButton />
+      </View>
     </ConfirmRequestSheet>
   );
 }
